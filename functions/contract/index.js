@@ -1,0 +1,3 @@
+export * from './ids.js';
+export * from './limits.js';
+export * from './signin.js';

@@ -1,0 +1,57 @@
+// Related crops share a hue. Every colour is light enough to carry the dark cell text.
+const COLOURS = {
+  'winter-wheat': '#f0cf78',
+  'spring-wheat': '#f7e2a6',
+  spelt: '#dfbd6c',
+  'durum-wheat': '#eec255',
+  'winter-barley': '#e3b688',
+  'spring-barley': '#f0d2b2',
+  rye: '#cbb48c',
+  triticale: '#d8c390',
+  oats: '#e6dbb8',
+  'grain-maize': '#6fc3bb',
+  'silage-maize': '#97d5cc',
+  sorghum: '#84bcc4',
+  millet: '#aed6da',
+  rice: '#c6e6e4',
+  'grass-ley': '#b4d8b4',
+  buckwheat: '#dcbcb4',
+  'winter-rape': '#eef06a',
+  'spring-rape': '#f4f5a0',
+  mustard: '#dcdc5c',
+  camelina: '#e2e58e',
+  cabbage: '#cfdf78',
+  sunflower: '#fbad5c',
+  linseed: '#a9c6f0',
+  poppy: '#f4a49c',
+  hemp: '#a9bf94',
+  pea: '#a3d98e',
+  'faba-bean': '#86c878',
+  lupin: '#96d2a0',
+  soybean: '#78c98f',
+  lentil: '#bbdf9a',
+  chickpea: '#c9e5a8',
+  'common-bean': '#9acb6e',
+  vetch: '#b0e2b0',
+  lucerne: '#8fb9dc',
+  'red-clover': '#aab4e6',
+  sainfoin: '#c0cdec',
+  'sugar-beet': '#eba6c6',
+  'fodder-beet': '#f3c6da',
+  potato: '#ccb3de',
+  tobacco: '#c4ab94',
+  onion: '#e2cdea',
+  carrot: '#fab48c',
+  caraway: '#e5a98f',
+  coriander: '#f6cbb8',
+  pumpkin: '#fdc67e',
+  fallow: '#d9d5cc',
+  'permanent-grass': '#cfe3cd',
+};
+
+const OWN_CROP_COLOUR = '#d3dae0';
+const colourById = new Map(Object.entries(COLOURS));
+
+export const CROP_IDS = [...colourById.keys()];
+export const isCatalogueCrop = (crop) => colourById.has(crop);
+export const cropColour = (crop) => colourById.get(crop) ?? OWN_CROP_COLOUR;
