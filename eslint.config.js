@@ -33,13 +33,14 @@ const zones = [
 const forbid = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });
 
 export default defineConfig([
-  globalIgnores(['.work', '**/.expo', 'android', 'ios']),
+  globalIgnores(['**/.work', '**/.expo', 'android', 'ios']),
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/no-named-as-default': 'off',
+      'import/named': 'error',
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',

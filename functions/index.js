@@ -1,0 +1,3 @@
+import './src/shared/firebase.js';
+
+export * from './src/signin/functions.js';
