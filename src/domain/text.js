@@ -7,3 +7,13 @@ export const foldText = (text) =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
+
+/** The items whose text holds every word of the query. */
+export function searchBy(items, query, textOf) {
+  const words = foldText(query).split(' ').filter(Boolean);
+  if (!words.length) return items;
+  return items.filter((item) => {
+    const text = foldText(textOf(item));
+    return words.every((word) => text.includes(word));
+  });
+}

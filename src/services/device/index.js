@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+// eslint-disable-next-line import/named -- only the package's React Native build exports it
+import { getReactNativePersistence } from 'firebase/auth';
+import { BackHandler, Linking, Share } from 'react-native';
+import { securePersistence } from '../firebase/securePersistence.js';
+import { DatePicker } from './DatePicker.jsx';
+import { files } from './files.js';
+import { location } from './location.js';
+import { network } from './network.js';
+import { secureStore } from './secureStore.js';
+
+export const tokenPersistence = getReactNativePersistence(securePersistence(secureStore));
+
+/** The services that rest on the phone itself. */
+export const deviceServices = {
+  storage: AsyncStorage,
+  files,
+  network,
+  location,
+  DatePicker,
+  newId: randomUUID,
+  share: (message) => Share.share({ message }),
+  openUrl: (url) => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
+  onBack: (handler) => BackHandler.addEventListener('hardwareBackPress', handler).remove,
+};

@@ -1,0 +1,46 @@
+import { initializeApp } from 'firebase/app';
+import { initializeAuth, onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore/lite';
+import { getFunctions } from 'firebase/functions';
+import { REGION } from '@fieldturn/contract';
+import { codedError } from '../../domain/codedError.js';
+import { functionCaller } from './callFunction.js';
+
+/** The SDK's handles. Firestore Lite suits an outbox: offline, it rejects and queues nothing. */
+export function openFirebase(config, persistence, name) {
+  const app = initializeApp(config, name);
+  return {
+    app,
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, REGION),
+  };
+}
+
+/** The services that rest on Firebase. */
+export function firebaseServices({ auth, firestore, functions }) {
+  const callFunction = functionCaller(functions);
+
+  async function verifyCode(email, code) {
+    const { token } = await callFunction('verifyCode', { email, code });
+    await signInWithCustomToken(auth, token).catch((cause) => {
+      throw codedError(
+        cause.code === 'auth/network-request-failed' ? 'unreachable' : 'unknown',
+        {},
+        cause,
+      );
+    });
+  }
+
+  return {
+    callFunction,
+    firestore,
+    auth: {
+      requestCode: (email, language) => callFunction('requestCode', { email, language }),
+      verifyCode,
+      signOut: () => signOut(auth),
+      watch: (onUser) =>
+        onAuthStateChanged(auth, (user) => onUser(user && { uid: user.uid, email: user.email })),
+    },
+  };
+}
