@@ -1,0 +1,4 @@
+import { requireChromium, requireEmulatorTools } from './prerequisites.js';
+
+requireEmulatorTools();
+requireChromium();

@@ -1,0 +1,13 @@
+export { default as account } from './account.js';
+export { default as auth } from './auth.js';
+export { default as common } from './common.js';
+export { default as crops } from './crops.js';
+export { default as exchange } from './exchange.js';
+export { default as fields } from './fields.js';
+export { default as ndvi } from './ndvi.js';
+export { default as notes } from './notes.js';
+export { default as planner } from './planner.js';
+export { default as reasons } from './reasons.js';
+export { default as rotation } from './rotation.js';
+export { default as support } from './support.js';
+export { default as weather } from './weather.js';

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/index.js';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  return <Screen title={t('common.tabs.Account')} />;
+}

@@ -1,0 +1,1 @@
+export { AccountScreen as Account } from './AccountScreen.jsx';

@@ -1,0 +1,1 @@
+export { FieldsScreen as Fields } from './FieldsScreen.jsx';

@@ -1,0 +1,1 @@
+export { RotationScreen as Rotation } from './RotationScreen.jsx';

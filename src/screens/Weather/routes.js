@@ -1,0 +1,1 @@
+export { WeatherScreen as Weather } from './WeatherScreen.jsx';
