@@ -8,6 +8,7 @@ import { hideDevNotice, showDevNotice } from './devNotice.js';
 import { DevPanel } from './DevPanel.jsx';
 import { emulatedFirebase } from './emulatedFirebase.js';
 import { openInbox } from './inbox.js';
+import { localMediaStore } from './localMediaStore.js';
 
 const DEMO_EMAIL = 'demo@fieldturn.example';
 
@@ -21,7 +22,12 @@ export function startDevApp({ host, ports, persistence, platformServices }) {
     showDevNotice('Mailed code', await inbox.codeFor(email));
   }
 
-  const services = { ...platformServices, ...firebase, auth: { ...firebase.auth, requestCode } };
+  const services = {
+    ...platformServices,
+    ...firebase,
+    auth: { ...firebase.auth, requestCode },
+    mediaStore: localMediaStore(platformServices),
+  };
   const session = createSession(services);
   session.subscribe((state, before) => state.status !== before.status && hideDevNotice());
 

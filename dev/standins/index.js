@@ -1,8 +1,11 @@
 import { randomUUID } from 'expo-crypto';
+import { camera } from '../../src/services/device/camera.js';
 import { location } from '../../src/services/device/location.js';
 import { showDevNotice } from '../devNotice.js';
 import { DatePicker } from './DatePicker.jsx';
+import { documents } from './documents.js';
 import { files } from './files.js';
+import { MapSurface } from './map/MapSurface.jsx';
 import { storage } from './storage.js';
 
 function listen(events, handler) {
@@ -23,6 +26,9 @@ export const browserServices = {
   files,
   network,
   location,
+  documents,
+  camera,
+  MapSurface,
   DatePicker,
   newId: randomUUID,
   share: async (message) => showDevNotice('Share sheet', message),

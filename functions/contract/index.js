@@ -1,5 +1,7 @@
 export * from './ids.js';
 export * from './limits.js';
+export * from './ndvi.js';
+export * from './records.js';
 export * from './signin.js';
 
 /** Where the functions run. The app calls them there. */

@@ -1,19 +1,24 @@
 import { userFiles } from '../services/storage/userFiles.js';
+import { createPhotoUploads } from './photos/uploads.js';
 import { openRecordStore } from './recordStore.js';
+import { createSceneCache } from './scenes/cache.js';
 
 /** Everything that belongs to one signed-in user. Once closed, it accepts no record. */
 export async function openWorkspace(services, user) {
   const records = await openRecordStore({ storage: services.storage, uid: user.uid });
   const files = userFiles(services.files, user.uid);
+  const photoUploads = createPhotoUploads({ services, user, records, files });
+  const sceneCache = createSceneCache({ services, user, records, files });
 
-  return {
-    user,
-    records,
-    files,
-    close: records.close,
-    async erase() {
-      await records.erase();
-      await files.erase();
-    },
-  };
+  async function close() {
+    await Promise.all([photoUploads.stop(), sceneCache.stop(), records.close()]);
+  }
+
+  async function erase() {
+    await close();
+    await records.erase();
+    await files.erase();
+  }
+
+  return { user, records, files, photoUploads, sceneCache, close, erase };
 }

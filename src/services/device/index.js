@@ -4,8 +4,11 @@ import { randomUUID } from 'expo-crypto';
 import { getReactNativePersistence } from 'firebase/auth';
 import { BackHandler, Linking, Share } from 'react-native';
 import { securePersistence } from '../firebase/securePersistence.js';
+import { camera } from './camera.js';
 import { DatePicker } from './DatePicker.jsx';
+import { documents } from './documents.js';
 import { files } from './files.js';
+import { MapSurface } from './map/MapSurface.jsx';
 import { location } from './location.js';
 import { network } from './network.js';
 import { secureStore } from './secureStore.js';
@@ -18,6 +21,9 @@ export const deviceServices = {
   files,
   network,
   location,
+  documents,
+  camera,
+  MapSurface,
   DatePicker,
   newId: randomUUID,
   share: (message) => Share.share({ message }),

@@ -1,0 +1,1 @@
+export const MAX_USABLE_CLOUD_PCT = 60;

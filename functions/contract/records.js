@@ -1,0 +1,9 @@
+export const SYNCED_COLLECTIONS = [
+  'settings',
+  'fields',
+  'seasons',
+  'preferences',
+  'notes',
+  'photos',
+  'messages',
+];

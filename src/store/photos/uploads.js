@@ -1,0 +1,5 @@
+export const createPhotoUploads = () => ({
+  async afterSync() {},
+  async removeAllUploads() {},
+  async stop() {},
+});

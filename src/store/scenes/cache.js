@@ -1,0 +1,1 @@
+export const createSceneCache = () => ({ async afterSync() {}, async stop() {} });
