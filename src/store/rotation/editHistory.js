@@ -1,0 +1,82 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { readCell, sameContent, saveCell, writeCell } from '../seasons.js';
+import { readPreference, writePreference } from './preferences.js';
+
+const STEPS_KEPT = 50;
+
+const CELL = { read: readCell, write: writeCell, same: sameContent };
+const PREFERENCE = {
+  read: readPreference,
+  write: writePreference,
+  same: (a, b) => JSON.stringify(a.value) === JSON.stringify(b.value),
+};
+
+const fieldExists = (tx, { fieldId }) => !fieldId || tx.tables.fields.get(fieldId);
+
+function savePreference(tx, preference) {
+  const before = readPreference(tx, preference);
+  const after = { ...before, value: preference.value };
+  if (PREFERENCE.same(before, after)) return null;
+  writePreference(tx, after);
+  return { before, after };
+}
+
+/** Reverses a step and gives the step that would redo it. What changed since, elsewhere, stays. */
+function reverse(tx, step) {
+  return [...step].reverse().flatMap(({ kind, before, after }) => {
+    if (!fieldExists(tx, after) || !kind.same(kind.read(tx, after), after)) return [];
+    kind.write(tx, before);
+    return { kind, before: after, after: before };
+  });
+}
+
+/** Edits of the rotation, each one step to undo. The state holds the `done` and `undone` steps. */
+export function createEditHistory(records) {
+  const store = createStore(() => ({ done: [], undone: [] }));
+  const inTurn = pLimit(1);
+
+  /** Saves cells (see `saveCell`) and preferences together. Gives how many cells changed. */
+  const edit = ({ cells = [], preferences = [], today }) =>
+    inTurn(async () => {
+      const step = await records.transact((tx) => {
+        const saveAll = (kind, items, save) =>
+          items
+            .filter((item) => fieldExists(tx, item))
+            .map((item) => ({ kind, ...save(tx, item, today) }));
+        return [
+          ...saveAll(CELL, cells, saveCell),
+          ...saveAll(PREFERENCE, preferences, savePreference),
+        ].filter((change) => change.after);
+      });
+      if (step.length)
+        store.setState(({ done }) => ({ done: [...done, step].slice(-STEPS_KEPT), undone: [] }));
+      return step.filter((change) => change.kind === CELL).length;
+    });
+
+  const move = (from, to) => () =>
+    inTurn(async () => {
+      const step = store.getState()[from].at(-1);
+      if (!step) return;
+      const opposite = await records.transact((tx) => reverse(tx, step));
+      store.setState((state) => ({
+        [from]: state[from].slice(0, -1),
+        [to]: [...state[to], opposite],
+      }));
+    });
+
+  /** What the cell held before its present crop was put there, if that was done here. */
+  const replacedBy = ({ fieldId, year, crop }) =>
+    store
+      .getState()
+      .done.flat()
+      .findLast(
+        ({ before, after }) =>
+          after.fieldId === fieldId &&
+          after.year === year &&
+          after.crop === crop &&
+          before.crop !== crop,
+      )?.before;
+
+  return { ...store, edit, undo: move('done', 'undone'), redo: move('undone', 'done'), replacedBy };
+}
