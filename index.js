@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from './App.js';
+import { onForeground } from './src/services/device/foreground.js';
 import { deviceServices, tokenPersistence } from './src/services/device/index.js';
 import { firebaseServices, openFirebase } from './src/services/firebase/index.js';
 import { createSession } from './src/store/session.js';
@@ -10,6 +11,7 @@ const { firebase, webUrl } = Constants.expoConfig.extra;
 const services = {
   ...deviceServices,
   ...firebaseServices(openFirebase(firebase, tokenPersistence)),
+  onForeground,
   webUrl,
 };
 const session = createSession(services);

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { registerRootComponent } from 'expo';
 import { App } from '../App.js';
+import { onForeground } from '../src/services/device/foreground.js';
 import { createSession } from '../src/store/session.js';
 import { generateFarm } from './demo/generateFarm.js';
 import { saveFarm } from './demo/saveFarm.js';
@@ -26,6 +27,7 @@ export function startDevApp({ host, ports, persistence, platformServices }) {
     ...platformServices,
     ...firebase,
     auth: { ...firebase.auth, requestCode },
+    onForeground,
     mediaStore: localMediaStore(platformServices),
   };
   const session = createSession(services);
@@ -49,7 +51,9 @@ export function startDevApp({ host, ports, persistence, platformServices }) {
   }
 
   async function openDemoFarm() {
-    const { records } = await signIn(DEMO_EMAIL);
+    const { records, sync } = await signIn(DEMO_EMAIL);
+    const { failure } = await sync.run();
+    if (failure) throw failure;
     if (!records.getState().fields.all().length) await addFarm();
   }
 

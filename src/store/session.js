@@ -26,6 +26,7 @@ export function createSession(services) {
     await current?.close();
     const workspace = await openWorkspace(services, user);
     store.setState({ status: 'signedIn', workspace, expiredEmail: null });
+    workspace.sync.run();
   }
 
   async function follow(user) {
@@ -60,7 +61,13 @@ export function createSession(services) {
       store.setState({ status: 'signedOut', workspace: null });
     });
 
-  services.network.watch((online) => store.setState({ online }));
+  const syncNow = () => store.getState().workspace?.sync.run();
+  services.onForeground(syncNow);
+  services.network.watch((online) => {
+    const reconnected = online && !store.getState().online;
+    store.setState({ online });
+    if (reconnected) syncNow();
+  });
 
   return { ...store, started: start(), retry: start, signOut };
 }

@@ -2,6 +2,7 @@ import { userFiles } from '../services/storage/userFiles.js';
 import { createPhotoUploads } from './photos/uploads.js';
 import { openRecordStore } from './recordStore.js';
 import { createSceneCache } from './scenes/cache.js';
+import { createSync } from './sync/index.js';
 
 /** Everything that belongs to one signed-in user. Once closed, it accepts no record. */
 export async function openWorkspace(services, user) {
@@ -9,8 +10,11 @@ export async function openWorkspace(services, user) {
   const files = userFiles(services.files, user.uid);
   const photoUploads = createPhotoUploads({ services, user, records, files });
   const sceneCache = createSceneCache({ services, user, records, files });
+  const server = services.serverRecords(user.uid);
+  const sync = createSync({ records, server, photoUploads, sceneCache });
 
   async function close() {
+    sync.stop();
     await Promise.all([photoUploads.stop(), sceneCache.stop(), records.close()]);
   }
 
@@ -20,5 +24,5 @@ export async function openWorkspace(services, user) {
     await files.erase();
   }
 
-  return { user, records, files, photoUploads, sceneCache, close, erase };
+  return { user, records, files, photoUploads, sceneCache, sync, close, erase };
 }

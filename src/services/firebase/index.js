@@ -1,10 +1,14 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 import { REGION } from '@fieldturn/contract';
 import { codedError } from '../../domain/codedError.js';
 import { functionCaller } from './callFunction.js';
+import { serverRecords } from './serverRecords.js';
+
+// Firestore would log each failed request with the user's records in it, and offline is no fault.
+setLogLevel('silent');
 
 /** The SDK's handles. Firestore Lite suits an outbox: offline, it rejects and queues nothing. */
 export function openFirebase(config, persistence, name) {
@@ -35,6 +39,10 @@ export function firebaseServices({ auth, firestore, functions }) {
   return {
     callFunction,
     firestore,
+    serverRecords: (uid) => ({
+      ...serverRecords(firestore, uid),
+      recountFields: () => callFunction('recountFields'),
+    }),
     auth: {
       requestCode: (email, language) => callFunction('requestCode', { email, language }),
       verifyCode,

@@ -1,0 +1,30 @@
+import { COLLECTIONS } from '../../services/storage/collections.js';
+
+const DEVICE_ONLY_KEYS = { photos: ['localUri', 'attempts', 'retryAt'] };
+
+export const isSame = (a, b) =>
+  Object.keys({ ...a, ...b }).every(
+    (key) => a[key] === b[key] || JSON.stringify(a[key]) === JSON.stringify(b[key]),
+  );
+
+/** Whether screens can draw a server's copy. Rules cannot look inside a boundary. */
+export const isUsable = (collection, copy) =>
+  Boolean(copy.deletedAt) || (COLLECTIONS[collection].isWhole?.(copy) ?? true);
+
+/** Makes the server's copy the device's. One that changes nothing is neither stored nor redrawn. */
+export function takeCopy(tx, collection, copy) {
+  if (copy.deletedAt) return tx.purge(collection, copy.id);
+  const mine = tx.stored(collection, copy.id) ?? {};
+  const taken = { ...copy, syncState: 'synced' };
+  for (const key of DEVICE_ONLY_KEYS[collection] ?? []) if (key in mine) taken[key] = mine[key];
+  if (!isSame(mine, taken)) tx.put(collection, taken);
+}
+
+/** Takes each copy, unless this device has a change to send that is at least as new. */
+export function mergeCopies(tx, collection, copies) {
+  for (const copy of copies) {
+    const mine = tx.stored(collection, copy.id);
+    const mineStands = mine && mine.syncState !== 'synced' && mine.updatedAt >= copy.updatedAt;
+    if (!mineStands && isUsable(collection, copy)) takeCopy(tx, collection, copy);
+  }
+}

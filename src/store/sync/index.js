@@ -1,0 +1,73 @@
+import { SYNCED_COLLECTIONS } from '@fieldturn/contract';
+import { retryRefused, takeServerCopies } from './conflicts.js';
+import { releaseOrphans } from './orphans.js';
+import { forgetCursors, pull } from './pull.js';
+import { push } from './push.js';
+import { createScheduler } from './scheduler.js';
+import { hasDirty } from './unsent.js';
+
+const LAST_SYNC = 'sync-last';
+
+export const lastSyncAt = (tables) => tables.meta.get(LAST_SYNC)?.at ?? null;
+
+/** Keeps one user's records and the server's alike. See docs/sync.md. */
+export function createSync({ records, server, photoUploads, sceneCache, now = Date.now }) {
+  const link = { records, server, now };
+  let scenesCached;
+  let setAsideSeen = 0;
+
+  // Rows that could not be read from the disk come back with a pull of everything.
+  async function noteSetAside() {
+    const { setAside } = records.getState();
+    if (setAside > setAsideSeen) await records.transact(forgetCursors);
+    setAsideSeen = setAside;
+  }
+
+  async function syncOnce() {
+    await noteSetAside();
+    await push(link);
+    await pull(link);
+    await releaseOrphans(link);
+    // It can take minutes, and what it misses it fetches after the next sync.
+    scenesCached = Promise.allSettled([sceneCache.afterSync()]);
+    await photoUploads.afterSync();
+    await push(link);
+    await records.transact((tx) =>
+      tx.put('meta', { id: LAST_SYNC, at: new Date(now()).toISOString() }),
+    );
+  }
+
+  const { runSoon, ...scheduler } = createScheduler({
+    syncOnce,
+    hasWork: () => hasDirty(records.getState()),
+  });
+
+  const stopWatching = records.subscribe((tables, before) => {
+    if (SYNCED_COLLECTIONS.some((name) => tables[name] !== before[name])) runSoon();
+  });
+
+  return {
+    ...scheduler,
+
+    /** As `run`, and then waits for the NDVI scenes too. */
+    async runWithScenes() {
+      const outcome = await scheduler.run();
+      await scenesCached;
+      return outcome;
+    },
+
+    /** Sends refused changes, each `{ collection, record }`, once more. */
+    async retry(changes) {
+      await records.transact((tx) => retryRefused(tx, changes));
+      return scheduler.run();
+    },
+
+    /** Gives up refused changes for what the server has. */
+    takeServerCopies: (changes) => scheduler.between(() => takeServerCopies(link, changes)),
+
+    stop() {
+      stopWatching();
+      scheduler.stop();
+    },
+  };
+}

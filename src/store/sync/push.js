@@ -1,0 +1,85 @@
+import { SYNCED_COLLECTIONS, toDocument } from '@fieldturn/contract';
+import { isSame, isUsable, takeCopy } from './copies.js';
+import { dirtyIn } from './unsent.js';
+
+const BATCH_RECORDS = 500;
+// Far below Firestore's 10 MiB, so that a batch gets through on a weak signal.
+const BATCH_CHARACTERS = 400000;
+
+function* batchesOf(rows) {
+  let batch = [];
+  let characters = 0;
+  for (const row of rows) {
+    batch.push(row);
+    characters += JSON.stringify(row).length;
+    if (batch.length < BATCH_RECORDS && characters < BATCH_CHARACTERS) continue;
+    yield batch;
+    [batch, characters] = [[], 0];
+  }
+  if (batch.length) yield batch;
+}
+
+async function pushCollection({ records, server }, collection) {
+  // A row that was edited while its push was under way is passed over, and so stays dirty.
+  const settle = (rows, change) =>
+    records.transact((tx) => {
+      for (const sent of rows) {
+        const mine = tx.stored(collection, sent.id);
+        const unchanged =
+          mine === sent ||
+          (mine && isSame(toDocument(collection, mine), toDocument(collection, sent)));
+        if (unchanged) change(tx, mine);
+      }
+    });
+
+  async function tryWrite(rows) {
+    try {
+      await server.write(collection, rows);
+    } catch (error) {
+      if (error.code === 'refused') return false;
+      throw error;
+    }
+    await settle(rows, (tx, mine) => takeCopy(tx, collection, mine));
+    return true;
+  }
+
+  /** Takes the server's copy of each row that it has at least as new. Gives the other rows. */
+  async function yieldToNewer(rows) {
+    const ids = rows.map((row) => row.id);
+    const found = (await server.read(collection, ids)).filter((copy) => isUsable(collection, copy));
+    const copies = new Map(found.map((copy) => [copy.id, copy]));
+    const hasLost = (row) => copies.get(row.id)?.updatedAt >= row.updatedAt;
+    await settle(rows.filter(hasLost), (tx, { id }) => takeCopy(tx, collection, copies.get(id)));
+    return rows.filter((row) => !hasLost(row));
+  }
+
+  // The count that gates new fields trails a deletion by a moment.
+  let countMayTrail = collection === 'fields';
+
+  // The rules refuse a whole batch without saying for which row, or whether it merely lost.
+  async function send(rows) {
+    if (!rows.length || (await tryWrite(rows))) return;
+    const rest = await yieldToNewer(rows);
+    if (rest.length < rows.length) return send(rest);
+    if (countMayTrail) {
+      countMayTrail = false;
+      await server.recountFields();
+      return send(rows);
+    }
+    if (rows.length === 1)
+      return settle(rows, (tx, mine) => tx.put(collection, { ...mine, syncState: 'conflict' }));
+    const half = Math.ceil(rows.length / 2);
+    await send(rows.slice(0, half));
+    await send(rows.slice(half));
+  }
+
+  // Deletions go first, as they make room under the field limit.
+  const dirty = dirtyIn(records.getState()[collection]);
+  for (const batch of batchesOf(dirty.filter((row) => row.deletedAt))) await send(batch);
+  for (const batch of batchesOf(dirty.filter((row) => !row.deletedAt))) await send(batch);
+}
+
+/** Sends every dirty row. Each ends as synced, replaced by a newer copy, or in conflict. */
+export async function push(link) {
+  for (const collection of SYNCED_COLLECTIONS) await pushCollection(link, collection);
+}
