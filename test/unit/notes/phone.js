@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+import { localMediaStore } from '../../../dev/localMediaStore.js';
+import { userFiles } from '../../../src/services/storage/userFiles.js';
+import { saveNote } from '../../../src/store/notes.js';
+import { createPhotoUploads } from '../../../src/store/photos/uploads.js';
+import { openRecordStore } from '../../../src/store/recordStore.js';
+import { memoryFiles, memoryStorage } from '../../support/memoryDevice.js';
+
+export const MINUTE = 60000;
+export const VALUES = {
+  title: 'Weed patch',
+  body: '',
+  lat: 52.4123,
+  lon: 21.10844,
+  fieldId: null,
+  status: 'open',
+};
+
+/** A phone in memory on the test's clock. `beforePut` and `beforeRemove` may throw or wait. */
+export async function openPhone(t, { withMediaStore = true } = {}) {
+  t.mock.timers.enable({ apis: ['setTimeout', 'Date'], now: Date.UTC(2027, 4, 1) });
+  const disk = memoryFiles();
+  const local = localMediaStore({ files: disk, newId: randomUUID });
+  const namesIn = (folder) => [...disk.contents.keys()].filter((name) => name.startsWith(folder));
+
+  const mediaStore = {
+    get: local.get,
+    async put(noteId, uri) {
+      phone.putTimes.push(Date.now());
+      await phone.beforePut();
+      return local.put(noteId, uri);
+    },
+    async remove(key) {
+      await phone.beforeRemove();
+      return local.remove(key);
+    },
+  };
+  const network = {
+    watch(onChange) {
+      phone.setOnline = onChange;
+      return () => {};
+    },
+  };
+
+  const phone = {
+    storage: memoryStorage(),
+    files: userFiles(disk, 'farmer'),
+    mediaStore: withMediaStore ? mediaStore : undefined,
+    putTimes: [],
+    beforePut() {},
+    beforeRemove() {},
+    all: (collection) => phone.records.getState()[collection].all(),
+    pictures: () => namesIn('users/'),
+    uploaded: () => namesIn('media/'),
+
+    async restart() {
+      await phone.uploads?.stop();
+      phone.records = await openRecordStore({ storage: phone.storage, uid: 'farmer' });
+      const services = { mediaStore: phone.mediaStore, network };
+      phone.uploads = createPhotoUploads({ ...phone, services });
+    },
+
+    draft(bytes = Uint8Array.of(1, 2, 3)) {
+      const id = randomUUID();
+      disk.contents.set(`cache/${id}`, bytes);
+      return { id, uri: `memory:cache/${id}`, width: 4, height: 3 };
+    },
+
+    async addNote(photoCount = 1) {
+      const id = randomUUID();
+      const drafts = Array.from({ length: photoCount }, () => phone.draft());
+      await saveNote(phone, { id, values: VALUES, drafts });
+      return id;
+    },
+
+    /** What a sync does when the server accepts everything. */
+    async sync() {
+      await phone.records.transact((tx) => {
+        for (const collection of ['notes', 'photos'])
+          for (const record of tx.tables[collection].unsynced())
+            if (record.deletedAt) tx.purge(collection, record.id);
+            else tx.put(collection, { ...record, syncState: 'synced' });
+      });
+      await phone.uploads.afterSync();
+    },
+
+    /** Starts a sync whose first upload hangs until the function that this gives is called. */
+    async startSlowUpload() {
+      let syncing;
+      const finish = await new Promise((started) => {
+        phone.beforePut = () => new Promise(started);
+        syncing = phone.sync();
+      });
+      phone.beforePut = () => {};
+      return async () => {
+        finish();
+        await Promise.all([syncing, setImmediate()]);
+      };
+    },
+
+    async pass(minutes) {
+      for (let i = 0; i < minutes; i++) {
+        t.mock.timers.tick(MINUTE);
+        await setImmediate();
+      }
+    },
+  };
+
+  await phone.restart();
+  t.after(() => phone.uploads.stop());
+  return phone;
+}
+
+export function refuse() {
+  throw new Error('refused');
+}
