@@ -1,0 +1,106 @@
+import { sceneId } from '@fieldturn/contract';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useOnline, useRecords, useWorkspace } from '../context.js';
+import { ifCurrent, imageryOf, imageryStatusOf, sceneListOf } from './selectors.js';
+
+const FIRST_POLL_MS = 1000;
+const SLOWEST_POLL_MS = 30000;
+
+function useSceneList(fieldId) {
+  const { records } = useWorkspace();
+  useEffect(() => {
+    // A row that cannot be read now is read again with the next listing.
+    records.load('scenes', [fieldId]).catch(() => {});
+  }, [records, fieldId]);
+  return useRecords((state) => sceneListOf(state, fieldId));
+}
+
+/** Asks after one field, less and less often, so that its scenes show without waiting for a sync. */
+function usePolling(fieldId, isWanted) {
+  const { sceneCache } = useWorkspace();
+  useEffect(() => {
+    if (!isWanted) return;
+    let timer;
+    let active = true;
+    async function poll(wait) {
+      await sceneCache.refresh(fieldId);
+      if (active) timer = setTimeout(() => poll(Math.min(wait * 1.2, SLOWEST_POLL_MS)), wait);
+    }
+    poll(FIRST_POLL_MS);
+    return () => {
+      active = false;
+      clearTimeout(timer);
+    };
+  }, [sceneCache, fieldId, isWanted]);
+}
+
+/**
+ * A field's scenes, newest first. `status` is waiting (the field is not yet on the server),
+ * preparing, ready, failed or not-set-up. `retry` rejects if the server cannot be asked.
+ */
+export function useImagery(fieldId) {
+  const { sceneCache } = useWorkspace();
+  const online = useOnline();
+  const list = useSceneList(fieldId);
+  const imagery = useRecords((state) => imageryOf(state, fieldId));
+  const status = useRecords((state) => imageryStatusOf(state, fieldId));
+  const isLoaded = useRecords((state) => state.scenes.isLoaded(fieldId));
+  const isBehind = isLoaded && (imagery?.revision ?? '') > (list?.revision ?? '');
+  usePolling(fieldId, online && (status === 'preparing' || isBehind));
+
+  const scenes = useMemo(
+    () =>
+      (list?.scenes ?? []).map(({ localTilePath, tileKey, ...scene }) => ({
+        ...scene,
+        id: sceneId(list.fieldId, scene.date),
+        onDevice: Boolean(localTilePath),
+      })),
+    [list],
+  );
+
+  return {
+    // Scenes that exist but have not reached this device must not read as "none were found".
+    status: isBehind && !scenes.length ? 'preparing' : status,
+    sample: Boolean(imagery?.sample),
+    scenes,
+    loading: !isLoaded,
+    retry: useCallback(() => sceneCache.retry(fieldId), [sceneCache, fieldId]),
+  };
+}
+
+/** One scene's stats, picture and zones. `state` is loading, ready, online-only or failed. */
+export function useSceneView(fieldId, date) {
+  const { sceneCache } = useWorkspace();
+  const online = useOnline();
+  const list = useSceneList(fieldId);
+  const scene = list?.scenes.find((each) => each.date === date);
+  const [attempt, setAttempt] = useState(0);
+  const [result, setResult] = useState(null);
+  const retry = useCallback(() => setAttempt((count) => count + 1), []);
+
+  const isInReach = scene && (online || scene.localTilePath);
+  const request = isInReach ? `${fieldId}/${date}/${scene.tileKey}/${attempt}` : null;
+  const open = useEffectEvent(() => sceneCache.open(fieldId, scene));
+
+  useEffect(() => {
+    if (!request) return;
+    let active = true;
+    open()
+      .then((picture) => ({ state: 'ready', ...picture }))
+      .catch(() => ({ state: 'failed' }))
+      .then((view) => active && setResult({ request, view }));
+    return () => {
+      active = false;
+    };
+  }, [request]);
+
+  const waiting = { state: scene && !isInReach ? 'online-only' : 'loading' };
+  const view = request && result?.request === request ? result.view : waiting;
+  return { ...scene, bounds: list?.bounds, ...view, retry };
+}
+
+/** A function from a field to its latest usable `{ date, meanNdvi }`, or null. */
+export function useLatestScenes() {
+  const imagery = useRecords((state) => state.imagery);
+  return useCallback((field) => ifCurrent(field, imagery.get(field.id))?.latest ?? null, [imagery]);
+}
