@@ -1,1 +1,6 @@
-export default {};
+export default {
+  map: {
+    zoomIn: 'Přiblížit',
+    zoomOut: 'Oddálit',
+  },
+};

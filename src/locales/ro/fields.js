@@ -1,1 +1,6 @@
-export default {};
+export default {
+  map: {
+    zoomIn: 'Măriți',
+    zoomOut: 'Micșorați',
+  },
+};

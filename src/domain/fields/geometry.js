@@ -1,0 +1,77 @@
+// Positions are [lon, lat], and bounds [west, south, east, north].
+import { bbox } from '@turf/bbox';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+
+const METRES_PER_DEGREE = 111320;
+
+/** Czechia to Bulgaria, for an account with nothing to show yet. */
+export const DEFAULT_BOUNDS = [12, 41, 30, 51];
+
+/** How long a degree of longitude is at this latitude, as a share of a degree of latitude. */
+export const lonShareAt = (lat) => Math.cos((lat * Math.PI) / 180);
+
+const knownBounds = new WeakMap();
+
+export function geometryBounds(geometry) {
+  if (!knownBounds.has(geometry)) knownBounds.set(geometry, bbox(geometry, { recompute: true }));
+  return knownBounds.get(geometry);
+}
+
+export function boundsOf(fields) {
+  if (!fields.length) return DEFAULT_BOUNDS;
+  const boxes = fields.map((field) => geometryBounds(field.boundary));
+  return [Math.min, Math.min, Math.max, Math.max].map((outermost, side) =>
+    outermost(...boxes.map((box) => box[side])),
+  );
+}
+
+/** The square that reaches `metres` from the position on each side. */
+export function boundsAround([lon, lat], metres) {
+  const up = metres / METRES_PER_DEGREE;
+  const across = up / lonShareAt(lat);
+  return [lon - across, lat - up, lon + across, lat + up];
+}
+
+/** Grows or shrinks bounds about their middle. */
+export function scaleBounds([west, south, east, north], factor) {
+  const across = ((east - west) * (factor - 1)) / 2;
+  const up = ((north - south) * (factor - 1)) / 2;
+  return [west - across, south - up, east + across, north + up];
+}
+
+export const widthInMetres = ([west, south, east, north]) =>
+  (east - west) * lonShareAt((south + north) / 2) * METRES_PER_DEGREE;
+
+export const boundsMeet = (a, b) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+export const isWithin = (bounds, [lon, lat]) => boundsMeet(bounds, [lon, lat, lon, lat]);
+
+/** The middle of the field's widest stretch at half its height: inside it, whatever its shape. */
+export function centreOf({ boundary }) {
+  const [west, south, , north] = geometryBounds(boundary);
+  const lat = (south + north) / 2;
+  const crossings = [];
+  for (const ring of boundary.coordinates) {
+    for (let i = 1; i < ring.length; i++) {
+      const [from, to] = [ring[i - 1], ring[i]];
+      if (from[1] > lat !== to[1] > lat)
+        crossings.push(from[0] + ((to[0] - from[0]) * (lat - from[1])) / (to[1] - from[1]));
+    }
+  }
+  crossings.sort((a, b) => a - b);
+
+  let widest = { start: west, width: 0 };
+  for (let i = 1; i < crossings.length; i += 2) {
+    const width = crossings[i] - crossings[i - 1];
+    if (width > widest.width) widest = { start: crossings[i - 1], width };
+  }
+  return [widest.start + widest.width / 2, lat];
+}
+
+/** The field at a position, if any. Where fields overlap, the smallest. */
+export const fieldAt = (fields, position) =>
+  fields
+    .filter(
+      ({ boundary }) =>
+        isWithin(geometryBounds(boundary), position) && booleanPointInPolygon(position, boundary),
+    )
+    .sort((a, b) => a.areaHa - b.areaHa)[0];
