@@ -1,8 +1,9 @@
 import { LIMITS } from '@fieldturn/contract';
 import { area } from '@turf/area';
-import { kinks } from '@turf/kinks';
+import { sumBy } from '../collect.js';
+import { ringsMeet } from './crossings.js';
 
-const samePoint = (a, b) => a[0] === b[0] && a[1] === b[1];
+export const samePoint = (a, b) => a[0] === b[0] && a[1] === b[1];
 
 /** Closes a ring and drops repeated points, which would otherwise count as crossings. */
 export function closeRing(points) {
@@ -12,16 +13,22 @@ export function closeRing(points) {
 
 export const areaHaOf = (boundary) => area(boundary) / 10000;
 
-const crossesItself = (ring) => kinks({ type: 'Polygon', coordinates: [ring] }).features.length > 0;
+// Three points in a line enclose nothing, but they do not cross.
+export const crossesItself = (ring) => ring.length > 4 && ringsMeet([ring]);
+
+export const hasTooManyPoints = (rings) =>
+  sumBy(rings, (ring) => ring.length) > LIMITS.boundaryPoints;
+
+export function areaProblem(areaHa) {
+  if (areaHa < LIMITS.minAreaHa) return 'too-small';
+  return areaHa > LIMITS.maxAreaHa ? 'too-large' : null;
+}
 
 /** Why a polygon of closed rings cannot be a field, or null when it can. */
 export function boundaryProblem(boundary) {
   const rings = boundary.coordinates;
   if (rings[0].length < 4) return 'too-few-points';
-  if (rings.flat().length > LIMITS.boundaryPoints) return 'too-many-points';
+  if (hasTooManyPoints(rings)) return 'too-many-points';
   if (rings.some(crossesItself)) return 'crosses-itself';
-  const areaHa = areaHaOf(boundary);
-  if (areaHa < LIMITS.minAreaHa) return 'too-small';
-  if (areaHa > LIMITS.maxAreaHa) return 'too-large';
-  return null;
+  return areaProblem(areaHaOf(boundary));
 }
