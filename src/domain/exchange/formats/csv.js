@@ -1,0 +1,37 @@
+import Papa from 'papaparse';
+import { codedError } from '../../codedError.js';
+import { sumBy } from '../../collect.js';
+import { cellText } from '../tables/cells.js';
+import { findTables } from '../tables/findTables.js';
+import { sampleCrops } from '../tables/table.js';
+import { encodeText } from './text.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const TRIAL_ROWS = 100;
+// A spreadsheet runs a cell that starts with one of these signs, unless an apostrophe comes first.
+const FORMULA = /^'*[=+\-@]/;
+
+const readCell = (cell) => cellText(cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell);
+
+function parse(text, name, options) {
+  const { data, errors } = Papa.parse(text, { newline: '\n', ...options });
+  return { name, rows: data.map((row) => row.map(readCell)), errors };
+}
+
+export function readCsv(source, name) {
+  const text = source.replace(/\r\n?/g, '\n');
+  // Papa's own guess is misled by decimal commas. The right delimiter is the one that shows crops.
+  const [{ delimiter }] = DELIMITERS.map((each) => {
+    const tables = findTables(parse(text, name, { delimiter: each, preview: TRIAL_ROWS }));
+    return { delimiter: each, found: sumBy(tables, (table) => 1 + sampleCrops(table).length) };
+  }).sort((a, b) => b.found - a.found);
+
+  const { errors, ...sheet } = parse(text, name, { delimiter });
+  // An open quote swallows the rows after it.
+  if (errors.length) throw codedError('broken-quote', { row: errors[0].row + 1 });
+  return sheet;
+}
+
+/** Excel takes a file for UTF-8 only when it starts with a BOM. */
+export const writeCsv = (rows, delimiter) =>
+  encodeText(`\ufeff${Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA })}\r\n`);

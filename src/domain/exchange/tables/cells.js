@@ -1,0 +1,33 @@
+import { matchCrop } from '../../crops/matchCrop.js';
+import { tidyText } from '../../text.js';
+
+const PLAIN_WORDS = /^[!-~]+( [!-~]+){0,8}$/;
+const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u2060\ufffe\uffff]/g;
+const PLACEHOLDER = /^'*([-–—_.?]+|#?n\/a|na|nan|null)$/i;
+const QUANTITY = /^[-+]?\d[\d .,]*(%|ha|ac|t|t\/ha|ха|дка)?$/i;
+
+/** Any value of a cell or a property, as tidy text. */
+export function cellText(value) {
+  if (typeof value === 'string')
+    return !value || PLAIN_WORDS.test(value) ? value : tidyText(value.replace(INVISIBLE, ''));
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
+  return typeof value === 'number' ? String(value) : '';
+}
+
+export const isQuantity = (text) => QUANTITY.test(text);
+
+/** False for an empty cell, and for what people and programs write in one. */
+export const saysSomething = (text) => !!text && (text[0] === "'" || !PLACEHOLDER.test(text));
+
+/** Marks a crop that the user did call "?" or "n/a", so that it is read back. */
+export const cropCell = (text) => (PLACEHOLDER.test(text) ? `'${text}` : text);
+
+/** Gives a function from a cell's text to its crop, which matches each distinct text once. */
+export function createCropReader() {
+  const crops = new Map();
+  return (text) => {
+    if (!crops.has(text))
+      crops.set(text, PLACEHOLDER.test(text) ? text.slice(1) : (matchCrop(text) ?? text));
+    return crops.get(text);
+  };
+}
