@@ -18,19 +18,22 @@ export function historiesOf({ fields, seasons, preferences }) {
 
 /** The last known crop before the year, however long ago. */
 export function lastBefore(history, year) {
+  if (history.has(year - 1)) return history.get(year - 1);
   let latest = -Infinity;
   for (const known of history.keys()) if (known < year && known > latest) latest = known;
   return history.get(latest);
 }
 
-/** Which year of its run a crop would be in. A stand lives on through unknown years. */
+/** Which year of its run a crop would be in. Within its life, a stand spans unknown years. */
 export function yearOfRun(history, year, { species, stand, maxRun }) {
   let first = year;
   for (let earlier = year - 1; ; earlier--) {
     const grown = history.get(earlier);
     if (grown?.species === species) first = earlier;
-    else if (grown || !stand || year - earlier >= maxRun) return year - first + 1;
+    else if (grown || !stand || year - earlier >= maxRun) break;
   }
+  const run = year - first + 1;
+  return run <= maxRun || history.get(year - 1) ? run : 1;
 }
 
 /** The stand of the season before, if it has not yet run its course. */

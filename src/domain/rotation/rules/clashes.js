@@ -45,7 +45,7 @@ function predecessorClash(history, year, profile) {
 
   const grade = gradeOf(earlier, profile);
   const stillStands =
-    earlier.stand === 'biennial' && history.has(year - 2) && youngStand(history, year);
+    earlier.stand === 'biennial' && history.get(year - 2) && youngStand(history, year);
   if (grade === GRADE.tooLate || (stillStands && profile.isAutumnSown))
     return clash(true, 'timing', history, year - 1, 1);
   if (grade > GRADE.poor) return null;
