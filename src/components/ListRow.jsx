@@ -36,6 +36,22 @@ export function ListRow({
   );
 }
 
+/** A row that is ticked or not, or with `radio`, chosen among others. */
+export function CheckRow({ checked, radio, ...row }) {
+  const [on, off] = radio
+    ? ['radio-button-on', 'radio-button-off']
+    : ['checkbox', 'square-outline'];
+  return (
+    <ListRow
+      role={radio ? 'radio' : 'checkbox'}
+      aria-checked={checked}
+      icon={checked ? on : off}
+      end={null}
+      {...row}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     minHeight: 52,

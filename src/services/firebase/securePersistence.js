@@ -1,8 +1,8 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 
-// Some iOS releases refuse values over 2,048 bytes, and a character takes up to three.
-const PIECE = /[\s\S]{1,600}/gu;
+// Some iOS releases refuse values over 2,048 bytes, and a character takes up to four.
+const PIECE = /[\s\S]{1,500}/gu;
 
 /**
  * The secure store as the storage that Firebase Auth expects. A value is split into pieces on

@@ -1,0 +1,49 @@
+// Each takes rows of `{ field, seasons }` and gives the cells that would change.
+import { historyOf, lastBefore } from '../rotation/history.js';
+import { continueSequence } from '../rotation/index.js';
+import { isPlanned, seasonForEntry } from '../seasons/index.js';
+import { cropIn } from './cells.js';
+
+export const copySeason = (rows, { from, to, overwrite }) =>
+  rows.flatMap(({ field, seasons }) => {
+    const [crop, present] = [cropIn(seasons, from), cropIn(seasons, to)];
+    return crop && crop !== present && (overwrite || !present)
+      ? { fieldId: field.id, year: to, crop }
+      : [];
+  });
+
+export const replaceCrop = (rows, { crop, by, years }) =>
+  rows.flatMap(({ field, seasons }) =>
+    years
+      .filter((year) => crop !== by && cropIn(seasons, year) === crop)
+      .map((year) => ({ fieldId: field.id, year, crop: by })),
+  );
+
+/** Leaves out land under a crop that stays in place, or under own text that has no rules. */
+export const rotatedRows = (rows, years, preferences) =>
+  rows.filter(({ seasons }) => {
+    const last = lastBefore(historyOf(seasons, preferences), Math.max(...years) + 1);
+    return !last || (last.species && !last.stays);
+  });
+
+/** Fills the empty cells among `yearsOf(fieldId)`, each field carrying on from its own history. */
+export const applySequence = (rows, { crops, yearsOf, preferences }) =>
+  rows.flatMap(({ field, seasons }, stagger) =>
+    continueSequence(seasons, crops, yearsOf(field.id), { preferences, stagger }).map((cell) => ({
+      ...cell,
+      fieldId: field.id,
+    })),
+  );
+
+/**
+ * Gives a season its dates. An autumn sowing belongs to the next season, and this one gets back
+ * the crop that the entry `replaced`. Failing that it keeps a sown crop, and gives up a plan.
+ */
+export function setDates(season, dates, { replaced, today }) {
+  const { fieldId, year, crop } = season;
+  const entryYear = seasonForEntry(year, dates.sowingDate);
+  if (entryYear === year) return [{ fieldId, year, ...dates }];
+  const moved = { fieldId, year: entryYear, crop, ...dates };
+  if (replaced) return [replaced, moved];
+  return isPlanned(season, today) ? [{ fieldId, year, crop: null }, moved] : [moved];
+}
