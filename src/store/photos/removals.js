@@ -24,20 +24,16 @@ async function finishRemoval({ records, files, mediaStore }, removal) {
   // Until a deletion has synced it may lose to a newer edit, which brings the photo back.
   if (photo?.deletedAt) return;
   const isUnwanted = (copy) => removal[copy] && removal[copy] !== photo?.[copy];
-  try {
-    if (isUnwanted('localUri')) await files.remove(removal.localUri);
-    if (isUnwanted('remoteKey') && mediaStore) await inTime(mediaStore.remove(removal.remoteKey));
-  } catch {
-    // It stays on record for the next sync.
-    return;
-  }
+  if (isUnwanted('localUri')) await files.remove(removal.localUri);
+  if (isUnwanted('remoteKey') && mediaStore) await inTime(mediaStore.remove(removal.remoteKey));
   await records.transact((tx) => tx.purge('meta', removal.id));
 }
 
-export async function finishRemovals(places) {
-  for (const removal of pendingRemovals(places.records.getState()))
-    await finishRemoval(places, removal);
-}
+/** One that fails stays on record for the next sync. */
+export const finishRemovals = (places) =>
+  Promise.allSettled(
+    pendingRemovals(places.records.getState()).map((removal) => finishRemoval(places, removal)),
+  );
 
 /** Empties the user's part of the media store, or rejects. */
 export async function removeEveryUpload({ records, mediaStore }) {

@@ -1,0 +1,111 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText, Button, Chip, FormField, PickerField, Row } from '../../../components/index.js';
+import { fieldAt } from '../../../domain/fields/geometry.js';
+import { coordinatesText } from '../../../domain/notes/share.js';
+import { useRecords } from '../../../store/context.js';
+import { errorText } from '../../../utils/errorText.js';
+import { FieldChoice } from '../FieldChoice.jsx';
+import { SpotMap, closeUpOf } from './SpotMap.jsx';
+import { useGpsFix } from './useGpsFix.js';
+
+/** Where a note is: its spot, by GPS or a tap on the map, and its field. */
+export function NotePlace({ form, isNew }) {
+  const { t } = useTranslation();
+  const { lat, lon, fieldId } = form.values;
+  const position = lat === null ? null : [lon, lat];
+  const fields = useRecords((state) => state.fields.all());
+  const linked = useRecords((state) => state.fields.get(fieldId));
+  const underSpot = position && fieldAt(fields, position);
+  const map = useRef(null);
+  const [choosing, setChoosing] = useState(false);
+  // A new note's field follows its spot until the user picks one. After that it is only offered.
+  const followsSpot = useRef(isNew);
+
+  function placeAt(spot) {
+    const changes = { lon: spot[0], lat: spot[1] };
+    if (followsSpot.current) changes.fieldId = fieldAt(fields, spot)?.id ?? form.opened.fieldId;
+    form.change(changes);
+  }
+
+  function link(id) {
+    followsSpot.current = false;
+    form.change({ fieldId: id });
+  }
+
+  const gps = useGpsFix({
+    atOnce: !position,
+    onFix(spot) {
+      placeAt(spot);
+      map.current?.show(closeUpOf(spot));
+    },
+  });
+
+  function tap(spot) {
+    gps.cancel();
+    placeAt(spot);
+  }
+
+  const howTo = position ? t('notes.tapToMove') : t('notes.tapMap');
+  const denied = gps.permission === 'denied';
+
+  return (
+    <>
+      <FormField
+        label={t('notes.location')}
+        hint={denied ? `${t('notes.locationOff')} ${howTo}` : howTo}
+        error={gps.error ? errorText(gps.error) : form.errorOf('lat')}
+      >
+        <SpotMap ref={map} fields={fields} linked={linked} position={position} onPress={tap} />
+        <Row wrap style={styles.fix}>
+          {position && (
+            <AppText kind="strong" selectable testID="note-coordinates" style={styles.wide}>
+              {coordinatesText({ lat, lon })}
+            </AppText>
+          )}
+          {gps.permission && !denied && (
+            <Button
+              kind="second"
+              icon="locate"
+              label={t('notes.myLocation')}
+              busy={gps.busy}
+              onPress={gps.locate}
+              style={styles.wide}
+            />
+          )}
+        </Row>
+      </FormField>
+      <PickerField
+        label={t('notes.field')}
+        value={linked?.name}
+        placeholder={t('notes.noField')}
+        onPress={() => setChoosing(true)}
+      >
+        {underSpot && underSpot !== linked && (
+          <Chip
+            icon="link"
+            tone="good"
+            label={t('notes.linkTo', { name: underSpot.name })}
+            onPress={() => link(underSpot.id)}
+            style={styles.offer}
+          />
+        )}
+      </PickerField>
+      {choosing && (
+        <FieldChoice
+          title={t('notes.field')}
+          value={linked?.id ?? null}
+          onPick={link}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fix: { marginTop: 2 },
+  wide: { flexGrow: 1, maxWidth: '100%' },
+  offer: { alignSelf: 'flex-start' },
+});
