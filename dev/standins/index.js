@@ -30,6 +30,7 @@ export const browserServices = {
   camera,
   MapSurface,
   DatePicker,
+  nativeAnimation: false,
   newId: randomUUID,
   share: async (message) => showDevNotice('Share sheet', message),
   openUrl: async (url) => showDevNotice('A phone opens', url),

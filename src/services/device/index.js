@@ -25,6 +25,7 @@ export const deviceServices = {
   camera,
   MapSurface,
   DatePicker,
+  nativeAnimation: true,
   newId: randomUUID,
   share: (message) => Share.share({ message }),
   openUrl: (url) => Linking.openURL(url),
