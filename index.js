@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from './App.js';
+import { syncInBackground } from './src/services/device/backgroundTask.js';
 import { onForeground } from './src/services/device/foreground.js';
 import { deviceServices, tokenPersistence } from './src/services/device/index.js';
 import { firebaseServices, openFirebase } from './src/services/firebase/index.js';
@@ -15,5 +16,6 @@ const services = {
   webUrl,
 };
 const session = createSession(services);
+syncInBackground(session);
 
 registerRootComponent(() => <App services={services} session={session} />);

@@ -1,13 +1,15 @@
 import Constants from 'expo-constants';
+import { syncInBackground } from '../../src/services/device/backgroundTask.js';
 import { deviceServices, tokenPersistence } from '../../src/services/device/index.js';
 import { portsFrom } from '../addresses.js';
 import { startDevApp } from '../startDevApp.jsx';
 
 const [host, appPort] = Constants.expoConfig.hostUri.split(':');
 
-startDevApp({
+const { session } = startDevApp({
   host,
   ports: portsFrom(appPort),
   persistence: tokenPersistence,
   platformServices: deviceServices,
 });
+syncInBackground(session);

@@ -1,1 +1,82 @@
-export default {};
+export default {
+  signedInAs: 'Přihlášený účet',
+  language: {
+    title: 'Jazyk',
+    device: 'Podle zařízení',
+  },
+  areaUnit: {
+    title: 'Výměra',
+    ha: 'Hektary (ha)',
+    ac: 'Akry (ac)',
+  },
+  tempUnit: {
+    title: 'Teplota',
+    C: 'Stupně Celsia (°C)',
+    F: 'Stupně Fahrenheita (°F)',
+  },
+  support: 'Chat s podporou',
+  web: {
+    title: 'Webová verze',
+    note: 'Pokročilé nástroje jsou k dispozici ve webové verzi.',
+  },
+  sync: {
+    now: 'Synchronizovat nyní',
+    running: 'Synchronizace…',
+    done: 'Vše je synchronizováno',
+    nothingWaiting: 'Žádné změny nečekají',
+    last: 'Naposledy: {{time}}',
+    never: 'Zatím nesynchronizováno',
+    waiting_one: '{{count}} změna čeká',
+    waiting_few: '{{count}} změny čekají',
+    waiting_many: '{{count}} změny čeká',
+    waiting_other: '{{count}} změn čeká',
+    changesOnlyHere_one: '{{count}} změna je jen v tomto telefonu',
+    changesOnlyHere_few: '{{count}} změny jsou jen v tomto telefonu',
+    changesOnlyHere_many: '{{count}} změny je jen v tomto telefonu',
+    changesOnlyHere_other: '{{count}} změn je jen v tomto telefonu',
+    photosOnlyHere_one: '{{count}} fotografie je jen v tomto telefonu',
+    photosOnlyHere_few: '{{count}} fotografie jsou jen v tomto telefonu',
+    photosOnlyHere_many: '{{count}} fotografie je jen v tomto telefonu',
+    photosOnlyHere_other: '{{count}} fotografií je jen v tomto telefonu',
+  },
+  refused: {
+    title: 'Odmítnuté změny',
+    count_one: '{{count}} změna byla odmítnuta',
+    count_few: '{{count}} změny byly odmítnuty',
+    count_many: '{{count}} změny bylo odmítnuto',
+    count_other: '{{count}} změn bylo odmítnuto',
+    why: 'Server tyto změny nepřijal, a proto jsou jen v tomto telefonu. Nové pole odmítne, když jich účet má už {{limit}}.',
+    none: 'Žádné odmítnuté změny',
+    take: 'Použít verzi ze serveru',
+    takeQuestion: 'Zahodit tuto změnu?',
+    takeWarning:
+      'Verze ze serveru nahradí vaši. Pokud server žádnou nemá, vaše se smaže i se sezónami nebo fotografiemi.',
+    kinds: {
+      settings: 'Jazyk a jednotky',
+      fields: 'Pole',
+      seasons: 'Sezóna',
+      preferences: 'Nastavení osevního postupu',
+      notes: 'Poznámka',
+      photos: 'Fotografie',
+      messages: 'Zpráva podpoře',
+    },
+  },
+  signOut: {
+    label: 'Odhlásit se',
+    question: 'Odhlásit se a přijít o neodeslanou práci?',
+    warning: 'Odhlášením se data z telefonu smažou a co nebylo odesláno, nelze obnovit.',
+    anyway: 'Přesto se odhlásit',
+  },
+  delete: {
+    label: 'Smazat účet',
+    question: 'Smazat váš účet?',
+    warning:
+      'Všechna vaše pole, osevní plány, poznámky, fotografie a zprávy se odstraní ze serveru i z tohoto telefonu. Nelze to vrátit zpět.',
+    confirm: 'Smazat vše',
+  },
+  errors: {
+    refused: 'Server změny znovu odmítl. Zůstávají v tomto telefonu.',
+    'no-access':
+      'Tento účet je na serveru uzavřen. Pokud jste ho začali mazat, dokončete to volbou Smazat účet.',
+  },
+};

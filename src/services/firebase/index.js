@@ -7,6 +7,8 @@ import { codedError } from '../../domain/codedError.js';
 import { functionCaller } from './callFunction.js';
 import { serverRecords } from './serverRecords.js';
 
+const DELETION_TIMEOUT_MS = 180000;
+
 // Firestore would log each failed request with the user's records in it, and offline is no fault.
 setLogLevel('silent');
 
@@ -47,6 +49,7 @@ export function firebaseServices({ auth, firestore, functions }) {
       requestCode: (email, language) => callFunction('requestCode', { email, language }),
       verifyCode,
       signOut: () => signOut(auth),
+      deleteAccount: () => callFunction('deleteAccount', null, { timeout: DELETION_TIMEOUT_MS }),
       watch: (onUser) =>
         onAuthStateChanged(auth, (user) => onUser(user && { uid: user.uid, email: user.email })),
     },

@@ -1,10 +1,11 @@
 import { SYNCED_COLLECTIONS } from '@fieldturn/contract';
-import { retryRefused, takeServerCopies } from './conflicts.js';
+import { codedError } from '../../domain/codedError.js';
+import { markRefusedDirty, takeServerCopy } from './conflicts.js';
 import { releaseOrphans } from './orphans.js';
 import { forgetCursors, pull } from './pull.js';
 import { push } from './push.js';
 import { createScheduler } from './scheduler.js';
-import { hasDirty } from './unsent.js';
+import { hasDirty, unsentWork } from './unsent.js';
 
 const LAST_SYNC = 'sync-last';
 
@@ -56,14 +57,16 @@ export function createSync({ records, server, photoUploads, sceneCache, now = Da
       return outcome;
     },
 
-    /** Sends refused changes, each `{ collection, record }`, once more. */
-    async retry(changes) {
-      await records.transact((tx) => retryRefused(tx, changes));
-      return scheduler.run();
+    /** Sends the refused changes once more, and rejects unless all got through. */
+    async retryRefused() {
+      await records.transact(markRefusedDirty);
+      const { failure } = await scheduler.run();
+      if (failure) throw failure;
+      if (unsentWork(records.getState()).refused.length) throw codedError('refused');
     },
 
-    /** Gives up refused changes for what the server has. */
-    takeServerCopies: (changes) => scheduler.between(() => takeServerCopies(link, changes)),
+    /** Gives up a refused change, `{ collection, record }`, for what the server has. */
+    takeServerCopy: (change) => scheduler.between(() => takeServerCopy(link, change)),
 
     stop() {
       stopWatching();

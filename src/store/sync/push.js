@@ -63,7 +63,8 @@ async function pushCollection({ records, server }, collection) {
     if (rest.length < rows.length) return send(rest);
     if (countMayTrail) {
       countMayTrail = false;
-      await server.recountFields();
+      // If this fails the user can still retry, and the other rows must go on.
+      await server.recountFields().catch(() => {});
       return send(rows);
     }
     if (rows.length === 1)

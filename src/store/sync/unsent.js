@@ -1,5 +1,7 @@
 import { SYNCED_COLLECTIONS } from '@fieldturn/contract';
 
+const PATIENCE_MS = 20000;
+
 export const dirtyIn = (table) => table.unsynced().filter((row) => row.syncState === 'dirty');
 
 export const hasDirty = (tables) =>
@@ -16,4 +18,13 @@ export function unsentWork(tables) {
     refused: changes.filter(({ record }) => record.syncState === 'conflict'),
     photos: [...photos],
   };
+}
+
+/** What is still only on this phone after a try at syncing, which a weak signal cannot drag out. */
+export async function unsentAfterSync({ sync, records }) {
+  await new Promise((resolve) => {
+    const timer = setTimeout(resolve, PATIENCE_MS);
+    sync.run().then(() => resolve(clearTimeout(timer)));
+  });
+  return unsentWork(records.getState());
 }
