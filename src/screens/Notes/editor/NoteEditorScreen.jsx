@@ -41,6 +41,7 @@ export function NoteEditorScreen({ navigation, route: { params = {} } }) {
   const photoSources = usePhotoSources(form);
   const field = useRecords((state) => state.fields.get(values.fieldId));
   const release = useLeaveGuard(form.unsaved || photoSources.busy);
+  const isNew = !params.noteId;
   const toggle = TOGGLES[note?.status];
 
   function leave(message) {
@@ -73,7 +74,7 @@ export function NoteEditorScreen({ navigation, route: { params = {} } }) {
 
   return (
     <Screen
-      title={params.noteId ? t('notes.note') : t('notes.newNote')}
+      title={isNew ? t('notes.newNote') : t('notes.note')}
       actions={
         <>
           <HeaderButton
@@ -82,14 +83,14 @@ export function NoteEditorScreen({ navigation, route: { params = {} } }) {
             disabled={values.lat === null}
             onPress={share}
           />
-          {params.noteId && (
+          {!isNew && (
             <HeaderButton icon="trash-outline" label={t('notes.delete')} onPress={remove} />
           )}
         </>
       }
       footer={
         <Row wrap>
-          {params.noteId && toggle && (
+          {!isNew && toggle && (
             <Button
               kind="second"
               label={t(toggle.label)}
@@ -109,7 +110,7 @@ export function NoteEditorScreen({ navigation, route: { params = {} } }) {
       }
     >
       <Page ref={page}>
-        {params.noteId && note && (
+        {!isNew && note && (
           <Row wrap>
             <StatusBadge status={note.status} />
             <AppText kind="small" muted>
@@ -133,7 +134,14 @@ export function NoteEditorScreen({ navigation, route: { params = {} } }) {
           onChangeText={(body) => form.change({ body })}
         />
         <NotePhotos form={form} sources={photoSources} />
-        <NotePlace form={form} isNew={!params.noteId} />
+        <NotePlace
+          lat={values.lat}
+          lon={values.lon}
+          fieldId={values.fieldId}
+          isNew={isNew}
+          error={form.errorOf('lat')}
+          onChange={form.change}
+        />
       </Page>
     </Screen>
   );

@@ -1,7 +1,7 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, Chip, FormField, PickerField, Row } from '../../../components/index.js';
+import { AppText, Button, Chip, FormField, PickerField } from '../../../components/index.js';
 import { fieldAt } from '../../../domain/fields/geometry.js';
 import { coordinatesText } from '../../../domain/notes/share.js';
 import { useRecords } from '../../../store/context.js';
@@ -11,9 +11,8 @@ import { SpotMap, closeUpOf } from './SpotMap.jsx';
 import { useGpsFix } from './useGpsFix.js';
 
 /** Where a note is: its spot, by GPS or a tap on the map, and its field. */
-export function NotePlace({ form, isNew }) {
+export const NotePlace = memo(function NotePlace({ lat, lon, fieldId, isNew, error, onChange }) {
   const { t } = useTranslation();
-  const { lat, lon, fieldId } = form.values;
   const position = lat === null ? null : [lon, lat];
   const fields = useRecords((state) => state.fields.all());
   const linked = useRecords((state) => state.fields.get(fieldId));
@@ -22,16 +21,17 @@ export function NotePlace({ form, isNew }) {
   const [choosing, setChoosing] = useState(false);
   // A new note's field follows its spot until the user picks one. After that it is only offered.
   const followsSpot = useRef(isNew);
+  const [firstFieldId] = useState(fieldId);
 
   function placeAt(spot) {
     const changes = { lon: spot[0], lat: spot[1] };
-    if (followsSpot.current) changes.fieldId = fieldAt(fields, spot)?.id ?? form.opened.fieldId;
-    form.change(changes);
+    if (followsSpot.current) changes.fieldId = fieldAt(fields, spot)?.id ?? firstFieldId;
+    onChange(changes);
   }
 
   function link(id) {
     followsSpot.current = false;
-    form.change({ fieldId: id });
+    onChange({ fieldId: id });
   }
 
   const gps = useGpsFix({
@@ -55,26 +55,23 @@ export function NotePlace({ form, isNew }) {
       <FormField
         label={t('notes.location')}
         hint={denied ? `${t('notes.locationOff')} ${howTo}` : howTo}
-        error={gps.error ? errorText(gps.error) : form.errorOf('lat')}
+        error={gps.error ? errorText(gps.error) : error}
       >
+        {gps.permission && !denied && (
+          <Button
+            kind="second"
+            icon="locate"
+            label={t('notes.myLocation')}
+            busy={gps.busy}
+            onPress={gps.locate}
+          />
+        )}
         <SpotMap ref={map} fields={fields} linked={linked} position={position} onPress={tap} />
-        <Row wrap style={styles.fix}>
-          {position && (
-            <AppText kind="strong" selectable testID="note-coordinates" style={styles.wide}>
-              {coordinatesText({ lat, lon })}
-            </AppText>
-          )}
-          {gps.permission && !denied && (
-            <Button
-              kind="second"
-              icon="locate"
-              label={t('notes.myLocation')}
-              busy={gps.busy}
-              onPress={gps.locate}
-              style={styles.wide}
-            />
-          )}
-        </Row>
+        {position && (
+          <AppText kind="strong" selectable testID="note-coordinates">
+            {coordinatesText({ lat, lon })}
+          </AppText>
+        )}
       </FormField>
       <PickerField
         label={t('notes.field')}
@@ -102,10 +99,6 @@ export function NotePlace({ form, isNew }) {
       )}
     </>
   );
-}
-
-const styles = StyleSheet.create({
-  fix: { marginTop: 2 },
-  wide: { flexGrow: 1, maxWidth: '100%' },
-  offer: { alignSelf: 'flex-start' },
 });
+
+const styles = StyleSheet.create({ offer: { alignSelf: 'flex-start' } });

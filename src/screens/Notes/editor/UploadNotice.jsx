@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, useAction } from '../../../components/index.js';
 import { uploadProgress } from '../../../domain/notes/photos.js';
-import { useServices, useWorkspace } from '../../../store/context.js';
+import { useOnline, useServices, useWorkspace } from '../../../store/context.js';
 import { useFormat } from '../../../store/format.js';
 
 /** Says where a note's photos are, unless they are all safely uploaded. */
@@ -10,6 +10,7 @@ export function UploadNotice({ noteId, photos }) {
   const { mediaStore } = useServices();
   const { photoUploads } = useWorkspace();
   const format = useFormat();
+  const online = useOnline();
   const [retry, busy] = useAction(() => photoUploads.retry(noteId), 'notes');
   const progress = uploadProgress(photos);
 
@@ -17,7 +18,9 @@ export function UploadNotice({ noteId, photos }) {
     return <Notice icon="phone-portrait-outline" text={t('notes.photosStayHere')} />;
   if (!progress) return null;
 
-  const { state, count, retryAt } = progress;
+  const { count, retryAt } = progress;
+  // Offline, the time of the next try is not known.
+  const state = progress.state === 'retrying' && !online ? 'waiting' : progress.state;
   const text = t(`notes.uploads.${state}`, { count, time: retryAt && format.time(retryAt) });
   if (state === 'waiting') return <Notice icon="cloud-upload-outline" text={text} />;
   return (

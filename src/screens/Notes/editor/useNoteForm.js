@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { oldestFirst } from '../../../domain/notes/list.js';
 import { noteSchema } from '../../../domain/notes/schema.js';
 import { useRecords, useServices, useWorkspace } from '../../../store/context.js';
@@ -26,7 +26,12 @@ export function useNoteForm(params) {
   const added = drafts.filter(isKept).filter(isUnsaved);
 
   const form = useFormik({ initialValues: opened, validationSchema: noteSchema });
-  const { values, errors } = form;
+  const { values, errors, setValues } = form;
+  // Always the same function, so that typing does not redraw the map.
+  const change = useCallback(
+    (changes) => setValues((current) => ({ ...current, ...changes })),
+    [setValues],
+  );
   const [checked, setChecked] = useState(false);
   // A place alone, which GPS may have set unasked, is not worth a question on leaving.
   const edited = params.noteId ? form.dirty : Boolean(values.title.trim() || values.body.trim());
@@ -35,10 +40,9 @@ export function useNoteForm(params) {
     id,
     note,
     values,
-    opened,
     photos: [...oldestFirst(savedPhotos).filter(isKept), ...added],
     unsaved: edited || added.length > 0 || !savedPhotos.every(isKept),
-    change: (changes) => form.setValues((current) => ({ ...current, ...changes })),
+    change,
     addPhotos: (more) => setDrafts((current) => [...current, ...more]),
     removePhoto: (photo) => setRemovedIds((current) => [...current, photo.id]),
 
