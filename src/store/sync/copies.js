@@ -1,4 +1,5 @@
 import { COLLECTIONS } from '../../services/storage/collections.js';
+import { takeDeletion } from './deletions.js';
 
 const DEVICE_ONLY_KEYS = { photos: ['localUri', 'attempts', 'retryAt'] };
 
@@ -12,8 +13,8 @@ export const isUsable = (collection, copy) =>
   Boolean(copy.deletedAt) || (COLLECTIONS[collection].isWhole?.(copy) ?? true);
 
 /** Makes the server's copy the device's. One that changes nothing is neither stored nor redrawn. */
-export function takeCopy(tx, collection, copy) {
-  if (copy.deletedAt) return tx.purge(collection, copy.id);
+export function takeCopy(tx, collection, copy, now) {
+  if (copy.deletedAt) return takeDeletion(tx, collection, copy, now);
   const mine = tx.stored(collection, copy.id) ?? {};
   const taken = { ...copy, syncState: 'synced' };
   for (const key of DEVICE_ONLY_KEYS[collection] ?? []) if (key in mine) taken[key] = mine[key];
@@ -21,10 +22,10 @@ export function takeCopy(tx, collection, copy) {
 }
 
 /** Takes each copy, unless this device has a change to send that is at least as new. */
-export function mergeCopies(tx, collection, copies) {
+export function mergeCopies(tx, collection, copies, now) {
   for (const copy of copies) {
     const mine = tx.stored(collection, copy.id);
     const mineStands = mine && mine.syncState !== 'synced' && mine.updatedAt >= copy.updatedAt;
-    if (!mineStands && isUsable(collection, copy)) takeCopy(tx, collection, copy);
+    if (!mineStands && isUsable(collection, copy)) takeCopy(tx, collection, copy, now);
   }
 }

@@ -1,6 +1,7 @@
 import { SYNCED_COLLECTIONS } from '@fieldturn/contract';
 import { codedError } from '../../domain/codedError.js';
 import { markRefusedDirty, takeServerCopy } from './conflicts.js';
+import { forgetPastDeletions } from './deletions.js';
 import { releaseOrphans } from './orphans.js';
 import { forgetCursors, pull } from './pull.js';
 import { push } from './push.js';
@@ -33,9 +34,10 @@ export function createSync({ records, server, photoUploads, sceneCache, now = Da
     scenesCached = Promise.allSettled([sceneCache.afterSync()]);
     await photoUploads.afterSync();
     await push(link);
-    await records.transact((tx) =>
-      tx.put('meta', { id: LAST_SYNC, at: new Date(now()).toISOString() }),
-    );
+    await records.transact((tx) => {
+      forgetPastDeletions(tx, now);
+      tx.put('meta', { id: LAST_SYNC, at: new Date(now()).toISOString() });
+    });
   }
 
   const { runSoon, ...scheduler } = createScheduler({

@@ -14,12 +14,12 @@ function missingFieldIds(tables) {
  * Whichever device meets such records finishes the job, but only on seeing the field's tombstone:
  * a field that is merely not here yet must keep its seasons.
  */
-export async function releaseOrphans({ records, server }) {
+export async function releaseOrphans({ records, server, now }) {
   const ids = missingFieldIds(records.getState());
   if (!ids.length) return;
   const fields = await server.read('fields', ids);
   await records.transact((tx) => {
-    mergeCopies(tx, 'fields', fields);
+    mergeCopies(tx, 'fields', fields, now);
     for (const { id, deletedAt } of fields)
       if (deletedAt && !tx.tables.fields.get(id)) releaseField(tx, id);
   });

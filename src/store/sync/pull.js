@@ -20,7 +20,7 @@ async function pullCollection({ records, server, now }, collection, pageSize) {
     const next = advance(cursor, page, { now: now(), settling });
     // A page is stored with its cursor, so a pull that is cut off goes on from there.
     await records.transact((tx) => {
-      mergeCopies(tx, collection, page.records);
+      mergeCopies(tx, collection, page.records, now);
       if (!isSame(next, cursor)) tx.put('meta', next);
     });
     cursor = next;

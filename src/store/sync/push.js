@@ -3,23 +3,28 @@ import { isSame, isUsable, takeCopy } from './copies.js';
 import { dirtyIn } from './unsent.js';
 
 const BATCH_RECORDS = 500;
+// The rules judge a whole batch by one count, so this bounds an overshoot of the field limit.
+const BATCH_FIELDS = 50;
 // Far below Firestore's 10 MiB, so that a batch gets through on a weak signal.
 const BATCH_CHARACTERS = 400000;
 
-function* batchesOf(rows) {
+function* batchesOf(rows, size) {
   let batch = [];
   let characters = 0;
   for (const row of rows) {
     batch.push(row);
     characters += JSON.stringify(row).length;
-    if (batch.length < BATCH_RECORDS && characters < BATCH_CHARACTERS) continue;
+    if (batch.length < size && characters < BATCH_CHARACTERS) continue;
     yield batch;
     [batch, characters] = [[], 0];
   }
   if (batch.length) yield batch;
 }
 
-async function pushCollection({ records, server }, collection) {
+async function pushCollection({ records, server, now }, collection) {
+  const isCounted = collection === 'fields';
+  let countMayTrail = isCounted;
+
   // A row that was edited while its push was under way is passed over, and so stays dirty.
   const settle = (rows, change) =>
     records.transact((tx) => {
@@ -39,7 +44,8 @@ async function pushCollection({ records, server }, collection) {
       if (error.code === 'refused') return false;
       throw error;
     }
-    await settle(rows, (tx, mine) => takeCopy(tx, collection, mine));
+    countMayTrail = isCounted;
+    await settle(rows, (tx, mine) => takeCopy(tx, collection, mine, now));
     return true;
   }
 
@@ -49,24 +55,25 @@ async function pushCollection({ records, server }, collection) {
     const found = (await server.read(collection, ids)).filter((copy) => isUsable(collection, copy));
     const copies = new Map(found.map((copy) => [copy.id, copy]));
     const hasLost = (row) => copies.get(row.id)?.updatedAt >= row.updatedAt;
-    await settle(rows.filter(hasLost), (tx, { id }) => takeCopy(tx, collection, copies.get(id)));
+    await settle(rows.filter(hasLost), (tx, { id }) =>
+      takeCopy(tx, collection, copies.get(id), now),
+    );
     return rows.filter((row) => !hasLost(row));
   }
 
-  // The count that gates new fields trails a deletion by a moment.
-  let countMayTrail = collection === 'fields';
+  // The server's count of fields, which gates new ones, trails their writes by a moment.
+  // If it cannot be brought up to date, the other rows must still go on.
+  async function catchUpCount() {
+    countMayTrail = false;
+    await server.recountFields().catch(() => {});
+  }
 
   // The rules refuse a whole batch without saying for which row, or whether it merely lost.
   async function send(rows) {
     if (!rows.length || (await tryWrite(rows))) return;
     const rest = await yieldToNewer(rows);
     if (rest.length < rows.length) return send(rest);
-    if (countMayTrail) {
-      countMayTrail = false;
-      // If this fails the user can still retry, and the other rows must go on.
-      await server.recountFields().catch(() => {});
-      return send(rows);
-    }
+    if (countMayTrail) return catchUpCount().then(() => send(rows));
     if (rows.length === 1)
       return settle(rows, (tx, mine) => tx.put(collection, { ...mine, syncState: 'conflict' }));
     const half = Math.ceil(rows.length / 2);
@@ -74,10 +81,16 @@ async function pushCollection({ records, server }, collection) {
     await send(rows.slice(half));
   }
 
-  // Deletions go first, as they make room under the field limit.
   const dirty = dirtyIn(records.getState()[collection]);
-  for (const batch of batchesOf(dirty.filter((row) => row.deletedAt))) await send(batch);
-  for (const batch of batchesOf(dirty.filter((row) => !row.deletedAt))) await send(batch);
+  // Deletions go first, as they make room under the field limit.
+  const batches = [
+    dirty.filter((row) => row.deletedAt),
+    dirty.filter((row) => !row.deletedAt),
+  ].flatMap((rows) => [...batchesOf(rows, isCounted ? BATCH_FIELDS : BATCH_RECORDS)]);
+  for (const batch of batches) {
+    if (countMayTrail && batch !== batches[0]) await catchUpCount();
+    await send(batch);
+  }
 }
 
 /** Sends every dirty row. Each ends as synced, replaced by a newer copy, or in conflict. */
