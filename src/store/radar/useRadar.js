@@ -1,0 +1,13 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../context.js';
+import { usePolling } from '../weather/usePolling.js';
+import { createRadarStore } from './radarStore.js';
+
+/** A radar store's state with `show` and `refresh`. New frames arrive by themselves. */
+export function useRadar() {
+  const services = useServices();
+  const [radar] = useState(() => createRadarStore(services));
+  usePolling(radar.refresh, 2 * 60000);
+  return { ...useStore(radar), show: radar.show, refresh: radar.refresh };
+}
