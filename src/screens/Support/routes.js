@@ -1,1 +1,1 @@
-export {};
+export { SupportScreen as Support } from './SupportScreen.jsx';
