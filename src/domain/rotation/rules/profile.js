@@ -67,3 +67,6 @@ export function cropRule(crop, preferences) {
 }
 
 export const ruledOutOn = (fieldId, preferences) => entryOf(preferences?.ruledOut, fieldId) ?? [];
+
+/** Whether the rules know the crop and it takes its turn with others. */
+export const isRotated = ({ species, stays }) => Boolean(species) && !stays;
