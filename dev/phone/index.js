@@ -1,10 +1,9 @@
-import Constants from 'expo-constants';
 import { syncInBackground } from '../../src/services/device/backgroundTask.js';
 import { deviceServices, tokenPersistence } from '../../src/services/device/index.js';
 import { portsFrom } from '../addresses.js';
 import { startDevApp } from '../startDevApp.jsx';
 
-const [host, appPort] = Constants.expoConfig.hostUri.split(':');
+const [host, appPort] = process.env.EXPO_PUBLIC_DEV_ADDRESS.split(':');
 
 const { session } = startDevApp({
   host,

@@ -72,8 +72,8 @@ test('only the permissions in use are asked for, with a prompt in each language'
   assert.ok(!ios.infoPlist.UIBackgroundModes.includes('location'));
 });
 
-test('the development client is linked into the development build only', () => {
-  const [release, development] = [linkedModules('.'), linkedModules('dev/phone')];
-  assert.ok(release.includes('expo-secure-store') && !release.includes('expo-dev-client'));
-  for (const name of [...release, 'expo-dev-client']) assert.ok(development.includes(name), name);
+test('the development build links the same native modules as the release', () => {
+  const release = linkedModules('.');
+  assert.ok(release.includes('expo-secure-store'));
+  assert.deepEqual(linkedModules('dev/phone'), release);
 });
