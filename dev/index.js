@@ -1,8 +1,13 @@
 import '@expo/metro-runtime';
 import { browserLocalPersistence } from 'firebase/auth';
+import { Dimensions } from 'react-native';
 import { HOST, portsFrom } from './addresses.js';
+import './page.css';
 import { browserServices } from './standins/index.js';
 import { startDevApp } from './startDevApp.jsx';
+
+// A browser has no system text size, so the screenshots of large text name one.
+Dimensions.get('window').fontScale = window.fontScale ?? 1;
 
 // Browser tests and benchmarks set up their farms through this handle.
 window.fieldturn = startDevApp({

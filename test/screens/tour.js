@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { fromRoot } from '../../dev/stack/paths.js';
 import { i18n } from '../../src/locales/index.js';
 import { button, expect, openTab, test } from '../support/browserTest.js';
+import { enlargeText } from './largeText.js';
 
 const SETTLE_MS = 400;
 
@@ -16,6 +17,8 @@ async function seriousFaults(page) {
 export const tour = test.extend({
   async app({ page, locale }, run, { project }) {
     const t = i18n.getFixedT(locale);
+    const { fontScale } = project.metadata;
+    if (fontScale) await page.addInitScript((scale) => (window.fontScale = scale), fontScale);
     await run({
       t,
       tab: (name) => openTab(page, t(`common.tabs.${name}`)),
@@ -24,6 +27,7 @@ export const tour = test.extend({
       input: (key) => page.getByRole('textbox', { name: t(key) }),
       async shoot(name) {
         await page.waitForTimeout(SETTLE_MS);
+        if (fontScale) await page.evaluate(enlargeText, fontScale);
         await page.screenshot({ path: fromRoot('.work/screenshots', project.name, `${name}.png`) });
         expect.soft(await seriousFaults(page), name).toEqual([]);
       },

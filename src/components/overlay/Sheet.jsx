@@ -33,7 +33,7 @@ function SheetPanel({ title, subtitle, tall, footer, onClose, children }) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.stage, { paddingTop: insets.top + space.xl }]}
+      style={[styles.stage, { paddingTop: insets.top + space.md }]}
     >
       <Scrim onPress={onClose} />
       <Animated.View

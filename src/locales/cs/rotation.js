@@ -108,4 +108,5 @@ export default {
     guidance:
       'Jde o vodítko, ne o právní výklad: státy se liší a existují výjimky, proto se poraďte se svou platební agenturou.',
   },
+  noBreak: 'Nepotřebuje přestávku',
 };

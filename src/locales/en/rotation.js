@@ -95,4 +95,5 @@ export default {
     guidance:
       'This is guidance, not a legal ruling: countries differ and exemptions exist, so check with your paying agency.',
   },
+  noBreak: 'Needs no break',
 };

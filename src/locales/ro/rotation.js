@@ -103,4 +103,5 @@ export default {
     guidance:
       'Este o orientare, nu o decizie juridică: regulile diferă între țări și există scutiri, deci verificați la agenția de plăți.',
   },
+  noBreak: 'Nu are nevoie de pauză',
 };

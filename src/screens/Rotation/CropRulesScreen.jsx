@@ -17,7 +17,9 @@ export function CropRulesScreen() {
   function describe(crop) {
     if (isCatalogueCrop(crop)) {
       const { species, breakYears } = cropRule(crop, preferences);
-      const note = t('rotation.breakOf', { count: breakYears });
+      const note = breakYears
+        ? t('rotation.breakOf', { count: breakYears })
+        : t('rotation.noBreak');
       return preferences.cropRules[species]
         ? { note: `${note} · ${t('rotation.yourRule')}`, tone: 'good' }
         : { note };

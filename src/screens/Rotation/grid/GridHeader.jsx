@@ -45,7 +45,12 @@ export function GridHeader({ rows, allRows, layout, pin, selecting, onYear }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.outline },
+  header: {
+    flexDirection: 'row',
+    paddingTop: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colours.outline,
+  },
   season: {
     minHeight: 48,
     alignItems: 'center',
