@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import readline from 'node:readline';
-import { PROJECT_ID } from '../addresses.js';
+import { HOST, PROJECT_ID } from '../addresses.js';
 import { DEV_SECRETS, functionSettings } from './functionSettings.js';
 import { fromRoot } from './paths.js';
 
@@ -59,6 +59,8 @@ export function startEmulators({ ports, host, dataDir }) {
         // The CLI finds its running emulators through a file here, so two runs must not share it.
         TMPDIR: workDir,
         METADATA_SERVER_DETECTION: 'none',
+        // Queueing a task asks Google's metadata server despite that. Our own server says 404.
+        GCE_METADATA_HOST: `${HOST}:${ports.standins}`,
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       },
     },
