@@ -1,0 +1,67 @@
+// As Earth Search, Planetary Computer and Copernicus Data Space name them.
+const ASSET_NAMES = {
+  red: ['red', 'B04', 'B04_10m'],
+  nir: ['nir', 'B08', 'B08_10m'],
+  classes: ['scl', 'SCL', 'SCL_20m'],
+};
+
+const WHOLE_WORLD = [-180, -90, 180, 90];
+
+// ESA adds this to every pixel from this processing baseline on, which began on this date.
+const ESA_OFFSET = { value: 1000, baseline: 4, since: '2022-01-25' };
+
+function baselineOf({ id, properties }) {
+  const stated = properties['s2:processing_baseline'] ?? properties['processing:version'];
+  const named = `${id} ${properties['s2:product_uri']}`.match(/_N(\d{4})_/)?.[1];
+  return parseFloat(stated) || named / 100 || null;
+}
+
+function declaredOffset(asset) {
+  const band = { ...asset, ...asset?.bands?.[0], ...asset?.['raster:bands']?.[0] };
+  const offset = band.offset ?? band['raster:offset'];
+  const scale = band.scale ?? band['raster:scale'] ?? 0.0001;
+  return Number.isFinite(offset) ? Math.round(Math.abs(offset / scale)) : null;
+}
+
+/** What to subtract from the bands. `isDoubtful` means that only the pixels can tell. */
+function offsetOf({ properties, red, baseline, date }) {
+  // Earth Search declares an offset even where it has removed it, and its `false` is unreliable.
+  const removed = properties['earthsearch:boa_offset_applied'];
+  if (removed === true || (baseline && baseline < ESA_OFFSET.baseline))
+    return { value: 0, isDoubtful: false };
+  const declared = declaredOffset(red);
+  const value = declared ?? (baseline || date >= ESA_OFFSET.since ? ESA_OFFSET.value : 0);
+  const isGuess = declared === null && !baseline;
+  return { value, isDoubtful: value > 0 && (removed === false || isGuess) };
+}
+
+const epsgIn = (part) => part?.['proj:epsg'] ?? Number(part?.['proj:code']?.replace('EPSG:', ''));
+
+/** What the pipeline needs of a STAC item. A band that is not a GeoTIFF on the web has no URL. */
+export function readItem(feature, pageUrl) {
+  const { id, properties, assets, links } = feature;
+  const date = new Date(properties.datetime ?? properties.start_datetime)
+    .toISOString()
+    .slice(0, 10);
+  const base = new URL(links?.find((link) => link.rel === 'self')?.href ?? '', pageUrl);
+  const assetOf = (band) => ASSET_NAMES[band].map((name) => assets?.[name]).find(Boolean);
+
+  function urlOf(band) {
+    const { href, type = '' } = assetOf(band) ?? {};
+    const url = href && !type.includes('jp2') && new URL(href, base).href;
+    return /^https?:/.test(url) ? url : null;
+  }
+
+  const box = feature.bbox ?? WHOLE_WORLD;
+  const baseline = baselineOf(feature);
+  return {
+    id: String(id),
+    date,
+    baseline,
+    isSample: Boolean(properties.keywords?.includes('sample')),
+    bbox: box.length === 6 ? [box[0], box[1], box[3], box[4]] : box,
+    epsg: epsgIn(assetOf('red')) || epsgIn(properties) || null,
+    offset: offsetOf({ properties, red: assetOf('red'), baseline, date }),
+    urls: { red: urlOf('red'), nir: urlOf('nir'), classes: urlOf('classes') },
+  };
+}

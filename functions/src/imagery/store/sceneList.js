@@ -1,0 +1,46 @@
+// A field's list says when it is next due (`dueOn`), how far back to look then (`from`), where an
+// unfinished pass goes on (`resumeAt`), and the oldest date that this pass missed (`missedFrom`).
+import { isUsableScene } from '@fieldturn/contract';
+import dayjs from 'dayjs';
+
+const FIRST_PASS_DAYS = 365;
+const KEPT_DAYS = 730;
+// A catalogue lists an image some days after it was taken.
+const LATE_ARRIVAL_DAYS = 7;
+
+export const utcToday = () => new Date().toISOString().slice(0, 10);
+
+const addDays = (date, days) => dayjs(date).add(days, 'day').format('YYYY-MM-DD');
+const inOrder = (...dates) => dates.filter(Boolean).sort();
+
+const idle = { resumeAt: null, missedFrom: null };
+export const dueNow = { ...idle, dueOn: '', from: null };
+export const dueTomorrow = (today) => ({ ...idle, dueOn: addDays(today, 1) });
+
+export const datesToCheck = (list, today) => ({
+  from: inOrder(list.from, addDays(today, -FIRST_PASS_DAYS)).at(-1),
+  to: list.resumeAt ?? today,
+});
+
+/** Where a list stands after a run that stopped before `stoppedAt`, or else went to the end. */
+export function progressAfter(list, { today, stoppedAt, missedDates }) {
+  const { from, to } = datesToCheck(list, today);
+  const [missedFrom = null] = inOrder(list.missedFrom, ...missedDates);
+  if (stoppedAt >= from) return { dueOn: today, resumeAt: inOrder(stoppedAt, to)[0], missedFrom };
+  const [nextFrom] = inOrder(missedFrom, addDays(today, -LATE_ARRIVAL_DAYS));
+  return { ...dueTomorrow(today), from: nextFrom };
+}
+
+/** Adds scenes to a list, newest first, and sets apart those that are too old to keep. */
+export function mergeScenes(stored, added, today) {
+  const byDate = new Map([...stored, ...added].map((scene) => [scene.date, scene]));
+  const all = [...byDate.values()].sort((a, b) => b.date.localeCompare(a.date));
+  const oldest = addDays(today, -KEPT_DAYS);
+  const kept = all.filter((scene) => scene.date >= oldest);
+  const usable = kept.find(isUsableScene);
+  return {
+    kept,
+    expired: all.slice(kept.length),
+    latest: usable ? { date: usable.date, meanNdvi: usable.meanNdvi } : null,
+  };
+}
