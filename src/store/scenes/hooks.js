@@ -3,7 +3,8 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react
 import { useOnline, useRecords, useWorkspace } from '../context.js';
 import { ifCurrent, imageryOf, imageryStatusOf, sceneListOf } from './selectors.js';
 
-const FIRST_POLL_MS = 1000;
+const FIELD_POLL_MS = 1000;
+const FARM_POLL_MS = 5000;
 const SLOWEST_POLL_MS = 30000;
 
 function useSceneList(fieldId) {
@@ -15,23 +16,22 @@ function useSceneList(fieldId) {
   return useRecords((state) => sceneListOf(state, fieldId));
 }
 
-/** Asks after one field, less and less often, so that its scenes show without waiting for a sync. */
-function usePolling(fieldId, isWanted) {
-  const { sceneCache } = useWorkspace();
+/** Nothing tells a device that scenes are ready, so a screen that waits asks, less and less often. */
+function usePolling(ask, firstWait, isWanted) {
   useEffect(() => {
     if (!isWanted) return;
     let timer;
     let active = true;
     async function poll(wait) {
-      await sceneCache.refresh(fieldId);
+      await ask();
       if (active) timer = setTimeout(() => poll(Math.min(wait * 1.2, SLOWEST_POLL_MS)), wait);
     }
-    poll(FIRST_POLL_MS);
+    poll(firstWait);
     return () => {
       active = false;
       clearTimeout(timer);
     };
-  }, [sceneCache, fieldId, isWanted]);
+  }, [ask, firstWait, isWanted]);
 }
 
 /**
@@ -46,7 +46,8 @@ export function useImagery(fieldId) {
   const status = useRecords((state) => imageryStatusOf(state, fieldId));
   const isLoaded = useRecords((state) => state.scenes.isLoaded(fieldId));
   const isBehind = isLoaded && (imagery?.revision ?? '') > (list?.revision ?? '');
-  usePolling(fieldId, online && (status === 'preparing' || isBehind));
+  const refresh = useCallback(() => sceneCache.refresh(fieldId), [sceneCache, fieldId]);
+  usePolling(refresh, FIELD_POLL_MS, online && (status === 'preparing' || isBehind));
 
   const scenes = useMemo(
     () =>
@@ -102,5 +103,12 @@ export function useSceneView(fieldId, date) {
 /** A function from a field to its latest usable `{ date, meanNdvi }`, or null. */
 export function useLatestScenes() {
   const imagery = useRecords((state) => state.imagery);
+  const online = useOnline();
+  const fields = useRecords((state) => state.fields);
+  const isPreparing = useMemo(
+    () => fields.all().some(({ id }) => imageryStatusOf({ fields, imagery }, id) === 'preparing'),
+    [fields, imagery],
+  );
+  usePolling(useWorkspace().sync.run, FARM_POLL_MS, online && isPreparing);
   return useCallback((field) => ifCurrent(field, imagery.get(field.id))?.latest ?? null, [imagery]);
 }
