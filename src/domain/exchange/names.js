@@ -1,11 +1,7 @@
 import { LIMITS } from '@fieldturn/contract';
 import { groupBy } from '../collect.js';
 import { areaHaOf } from '../fields/boundary.js';
-import { cellText } from './tables/cells.js';
-
-/** Cuts a text to a length, never in the middle of a surrogate pair. */
-export const clipText = (text, length) =>
-  text.length <= length ? text : `${text.slice(0, length - 1).replace(/[\s\ud800-\udbff]$/, '')}…`;
+import { cellText, clipText } from './tables/cells.js';
 
 export const clipName = (name) => clipText(name, LIMITS.fieldName);
 

@@ -1,1 +1,1 @@
-export {};
+export { ImportScreen as Import } from './ImportScreen.jsx';

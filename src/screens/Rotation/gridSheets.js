@@ -1,4 +1,5 @@
 import { CellSheet } from '../../components/crops/index.js';
+import { ExportSheet } from '../Exchange/ExportSheet.jsx';
 import { SummarySheet } from './summary/SummarySheet.jsx';
 import { CopySeasonSheet } from './tools/CopySeasonSheet.jsx';
 import { GridMenu } from './tools/GridMenu.jsx';
@@ -15,4 +16,5 @@ export const GRID_SHEETS = {
   copy: CopySeasonSheet,
   replace: ReplaceCropSheet,
   sequences: SequencesSheet,
+  export: ExportSheet,
 };

@@ -1,3 +1,4 @@
+import { LIMITS } from '@fieldturn/contract';
 import { matchCrop } from '../../crops/matchCrop.js';
 import { tidyText } from '../../text.js';
 
@@ -14,6 +15,10 @@ export function cellText(value) {
   return typeof value === 'number' ? String(value) : '';
 }
 
+/** Cuts a text to a length, never in the middle of a surrogate pair. */
+export const clipText = (text, length) =>
+  text.length <= length ? text : `${text.slice(0, length - 1).replace(/[\s\ud800-\udbff]$/, '')}…`;
+
 export const isQuantity = (text) => QUANTITY.test(text);
 
 /** False for an empty cell, and for what people and programs write in one. */
@@ -27,7 +32,12 @@ export function createCropReader() {
   const crops = new Map();
   return (text) => {
     if (!crops.has(text))
-      crops.set(text, PLACEHOLDER.test(text) ? text.slice(1) : (matchCrop(text) ?? text));
+      crops.set(
+        text,
+        PLACEHOLDER.test(text)
+          ? text.slice(1)
+          : (matchCrop(text) ?? clipText(text, LIMITS.cropText)),
+      );
     return crops.get(text);
   };
 }

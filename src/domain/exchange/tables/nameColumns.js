@@ -1,3 +1,4 @@
+import { clipName } from '../names.js';
 import { isQuantity } from './cells.js';
 import { NAME_RANK, nameRank } from './headings.js';
 import { sampleColumn, sampleOf } from './table.js';
@@ -23,7 +24,7 @@ export function nameColumnsOf({ titles, rows, labels, isLong }, chosen) {
     const isConstant = values.length === 1 && sampled > 2 && !isLong;
     const byHeading = isConstant ? Math.min(rank, NAME_RANK.code) : rank;
     const score = byHeading + (isWords ? 1.1 : 0) + (isMeasure ? 0 : variety * 0.9);
-    return { id, title, column, rank, score, examples: values.slice(0, EXAMPLES) };
+    return { id, title, column, rank, score, examples: values.slice(0, EXAMPLES).map(clipName) };
   }
 
   return labels

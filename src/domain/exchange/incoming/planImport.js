@@ -1,6 +1,6 @@
 import { LIMITS } from '@fieldturn/contract';
 import { isCatalogueCrop } from '../../crops/catalogue.js';
-import { clipText, createNumbering, nameKey, withoutSuffix } from '../names.js';
+import { createNumbering, nameKey, withoutSuffix } from '../names.js';
 
 /**
  * What the user has decided in the preview. `targets` maps a name in the file to `{ fieldIds }`,
@@ -45,7 +45,7 @@ function createCropMapper(chosenCrops) {
     const key = nameKey(text);
     if (!unknown.has(key)) unknown.set(key, { key, text, count: 0, crop: chosenCrops.get(key) });
     unknown.get(key).count++;
-    return chosenCrops.has(key) ? chosenCrops.get(key) : clipText(text, LIMITS.cropText);
+    return chosenCrops.has(key) ? chosenCrops.get(key) : text;
   }
 
   return { map, unknown: () => [...unknown.values()].sort((a, b) => b.count - a.count) };

@@ -1,0 +1,2 @@
+/** Lets the screen draw before more work that holds the thread. */
+export const nextFrame = () => new Promise((resolve) => setTimeout(resolve, 16));
