@@ -99,5 +99,6 @@ export function readReply(reply) {
   };
 }
 
-export const isUncoveredPlace = (response) =>
-  response?.status === 400 && /^No data is available/.test(response.data?.reason);
+/** Outside its models a server gives either an error or, with status 200, JSON that is broken. */
+export const isUncoveredPlace = (reply) =>
+  /^(No data is available|\{"latitude":nan)/.test(reply?.reason ?? reply);

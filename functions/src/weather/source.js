@@ -25,9 +25,9 @@ export function openForecastSource({ url, apiKey, timeoutMs = SOURCE_TIMEOUT_MS 
     try {
       const { data } = await inTurn(() => weatherClient.get('/v1/forecast', request));
       const fetchedAt = Date.now();
-      return { forecast: forecastFrom(data, fetchedAt), fetchedAt };
+      return { forecast: isUncoveredPlace(data) ? null : forecastFrom(data, fetchedAt), fetchedAt };
     } catch (error) {
-      if (isUncoveredPlace(error.response)) return { forecast: null };
+      if (isUncoveredPlace(error.response?.data)) return { forecast: null };
       throw sourceRefusal('forecast', error);
     }
   }

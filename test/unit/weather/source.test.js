@@ -59,6 +59,8 @@ test('only a place that the source does not cover has no forecast', async (t) =>
   await assert.rejects(source.forecastAt(PLACE), refusedFor('source-failed'));
   server.fault = refuse('No data is available for this location');
   await assert.rejects(source.forecastAt(PLACE), refusedFor('no-forecast'));
+  server.fault = (_, reply) => reply.type('json').send('{"latitude":nan,"longitude":nan}');
+  await assert.rejects(source.forecastAt({ lat: 0, lon: 0 }), refusedFor('no-forecast'));
 });
 
 test('without an address the forecast is not set up', () => {
