@@ -18,20 +18,22 @@ const indexSchema = object({
   }).required(),
 }).typeError('The index is not a JSON object');
 
-/**
- * The frames of a `weather-maps.json` for the hour up to its newest, as `{ time, url }`, oldest
- * first. An index that stopped over an hour ago has none: old rain must not pass for today's.
- */
-export function lastHourOf(index, now) {
+/** The frames of a `weather-maps.json` as `{ time, url }`, oldest first. Nonsense throws. */
+export function framesOf(index) {
   const { host, radar } = indexSchema.validateSync(index, { strict: true });
-  const frames = radar.past
-    .map(({ time, path }) => ({ at: time * 1000, url: host.replace(/\/$/, '') + path }))
-    .sort((a, b) => a.at - b.at);
-  const newest = frames.at(-1)?.at;
+  return radar.past
+    .toSorted((a, b) => a.time - b.time)
+    .map(({ time, path }) => ({
+      time: new Date(time * 1000).toISOString(),
+      url: host.replace(/\/$/, '') + path,
+    }));
+}
+
+/** The hour up to the newest frame. If that is over an hour old there is none: it is not live. */
+export function lastHourOf(frames, now) {
+  const newest = Date.parse(frames.at(-1)?.time);
   if (now - newest > HOUR) return [];
-  return frames
-    .filter(({ at }) => newest - at <= HOUR)
-    .map(({ at, url }) => ({ time: new Date(at).toISOString(), url }));
+  return frames.filter(({ time }) => newest - Date.parse(time) <= HOUR);
 }
 
 /** Two servers speak this format: RainViewer's own, and LibreWXR wherever it is hosted. */

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { SOURCE_TIMEOUT_MS, sourceRefusal, weatherClient } from '../outside/weatherClient.js';
 import { refusal } from '../shared/refusal.js';
-import { creditFor, lastHourOf } from './radarIndex.js';
+import { creditFor, framesOf, lastHourOf } from './radarIndex.js';
 import { seeThroughTile, tileUrl } from './tile.js';
 
 const MINUTE = 60000;
@@ -21,11 +21,7 @@ export function openRadarSource({ indexUrl, timeoutMs = SOURCE_TIMEOUT_MS }) {
     }
   };
 
-  const index = new LRUCache({
-    max: 1,
-    ttl: MINUTE,
-    fetchMethod: downloadAs('json', (data) => lastHourOf(data, Date.now())),
-  });
+  const index = new LRUCache({ max: 1, ttl: MINUTE, fetchMethod: downloadAs('json', framesOf) });
   const pictures = new LRUCache({
     maxSize: 64 * 1024 * 1024,
     sizeCalculation: (uri) => uri.length,
@@ -34,7 +30,7 @@ export function openRadarSource({ indexUrl, timeoutMs = SOURCE_TIMEOUT_MS }) {
   });
 
   async function frames() {
-    const times = (await index.fetch(indexUrl)).map((frame) => frame.time);
+    const times = lastHourOf(await index.fetch(indexUrl), Date.now()).map((frame) => frame.time);
     if (!times.length) throw refusal('unavailable', 'no-radar');
     return { times, credit: creditFor(indexUrl) };
   }

@@ -40,7 +40,7 @@ function useFarmLayers(fieldId) {
 function RainMap({ fieldId }) {
   const { t } = useTranslation();
   const layers = useFarmLayers(fieldId);
-  const { frames, credit, error, show, refresh } = useRadar();
+  const { frames, credit, error, show, refresh } = useRadar(layers.bounds);
   const playback = usePlayback(frames);
   const [retry, retrying] = useAction(refresh);
   const overlays = playback.frame?.overlays;
@@ -78,6 +78,7 @@ function RainMap({ fieldId }) {
         label={t('weather.map.title')}
         {...layers}
         overlays={overlays}
+        zoomButtons
         onViewChange={show}
         style={styles.map}
       >

@@ -8,20 +8,20 @@ const PICTURES_KEPT = 112;
 const pictureKey = (time, tile) => `${time}/${tileKey(tile)}`;
 
 /**
- * The last hour of radar for one map. Each of `frames` has a `time`, and `overlays` only once all
- * of its tiles are here: a gap would look like dry weather.
+ * The last hour of radar for a map that opens on `firstView`. Each of `frames` has a `time`, and
+ * `overlays` only once all of its tiles are here: a gap would look like dry weather.
  */
-export function createRadarStore({ callFunction }) {
+export function createRadarStore({ callFunction }, firstView) {
   const store = createStore(() => ({ frames: [], credit: null, error: null }));
   const pictures = new Map();
   const inTurn = pLimit(1);
   let times = [];
-  let tiles = [];
+  let tiles = radarTilesFor(firstView);
 
   const missingAt = (time) => tiles.filter((tile) => !pictures.has(pictureKey(time, tile)));
 
   function frameAt(time) {
-    if (!tiles.length || missingAt(time).length) return { time };
+    if (missingAt(time).length) return { time };
     const overlays = tiles.map((tile) => ({
       id: tileKey(tile),
       uri: pictures.get(pictureKey(time, tile)),
@@ -56,11 +56,13 @@ export function createRadarStore({ callFunction }) {
 
   const report = (error) => store.setState({ error });
 
+  /** Asks which frames there are, and fetches what is missing of them. */
+  const refresh = () =>
+    inTurn(() => loadTimes().then(loadPictures)).then(() => report(null), report);
+
   return {
     ...store,
-
-    /** Asks which frames there are, and fetches what is missing of them. */
-    refresh: () => inTurn(() => loadTimes().then(loadPictures)).then(() => report(null), report),
+    refresh,
 
     /** Follows the map to other bounds. */
     async show(view) {
@@ -68,7 +70,7 @@ export function createRadarStore({ callFunction }) {
       if (wanted.map(tileKey).join() === tiles.map(tileKey).join()) return;
       tiles = wanted;
       publish();
-      if (times.length) await inTurn(loadPictures).then(() => report(null), report);
+      if (times.length) await refresh();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useOnline, useRecords, useServices, useWorkspace } from '../context.js';
-import { usePolling } from '../weather/usePolling.js';
+import { usePolling } from '../usePolling.js';
 import { newestFirst, sendMessage } from './messages.js';
 
 const POLL_MS = 20000;

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { outlookAt } from '../../domain/weather/index.js';
 import { useOnline, useRecords, useServices, useWorkspace } from '../context.js';
 import { savedForecast, updateForecast, visitField } from './forecasts.js';
-import { usePolling } from './usePolling.js';
+import { usePolling } from '../usePolling.js';
 
 /** One field's `outlook`, kept up to date. There is none until something is left to show. */
 export function useForecast(field) {

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { test } from 'node:test';
 import { Router } from 'express';
 import { PNG } from 'pngjs';
-import { creditFor, lastHourOf } from '../../../functions/src/radar/radarIndex.js';
+import { creditFor, framesOf, lastHourOf } from '../../../functions/src/radar/radarIndex.js';
 import { openRadarSource } from '../../../functions/src/radar/source.js';
 import { needsSamples, samplePath } from '../../support/samples.js';
 import { FAULTS, refusedFor, serveFor } from '../weather/localServer.js';
@@ -57,6 +57,14 @@ test('a time that the index does not list fetches no tile, until it is listed', 
   assert.equal((await source.tilesAt(time, [TILE])).length, 1);
 });
 
+test('a frame that has just left the hour is still served to a map that knows of it', async (t) => {
+  const { source, past } = await setUp(t);
+  past.push(frameOf(85, '/v2/radar/0a41f2'));
+  assert.equal((await source.frames()).times.length, 1);
+  const time = new Date(past[1].time * 1000).toISOString();
+  assert.equal((await source.tilesAt(time, [TILE])).length, 1);
+});
+
 test('a path that could leave the named folder or host makes the index unreadable', async (t) => {
   const { source, past } = await setUp(t);
   for (const path of ['@other/v2', '/v2/../secret', '/v2?x=', '']) {
@@ -107,7 +115,7 @@ test('the credit follows the address', () => {
 
 test('the last hour of a recorded index is its newest seven frames', needsSamples, () => {
   const index = JSON.parse(fs.readFileSync(samplePath('weather', 'rainviewer-weather-maps.json')));
-  const frames = lastHourOf(index, index.generated * 1000);
+  const frames = lastHourOf(framesOf(index), index.generated * 1000);
   assert.equal(frames.length, 7);
   assert.equal(Date.parse(frames[6].time) - Date.parse(frames[0].time), 3600000);
   assert.equal(frames[6].url, 'https://tilecache.rainviewer.com/v2/radar/df09895a0674');

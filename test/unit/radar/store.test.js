@@ -14,15 +14,14 @@ const between = (min, max) => fc.integer({ min: min * 997, max: max * 997 }).map
 
 function setUp() {
   const server = { times: ['10:00', '10:10'], asked: [], failures: {} };
-  const radar = createRadarStore({
-    async callFunction(name, { time, tiles } = {}) {
-      if (name === 'getRadarFrames') return { times: server.times };
-      if (server.failures[time]) throw codedError(server.failures[time]);
-      const uris = tiles.map((tile) => `${time} ${tileKey(tile)}`);
-      server.asked.push(...uris);
-      return uris;
-    },
-  });
+  async function callFunction(name, { time = 'index', tiles } = {}) {
+    if (server.failures[time]) throw codedError(server.failures[time]);
+    if (name === 'getRadarFrames') return { times: server.times };
+    const uris = tiles.map((tile) => `${time} ${tileKey(tile)}`);
+    server.asked.push(...uris);
+    return uris;
+  }
+  const radar = createRadarStore({ callFunction }, BOHEMIA);
   const shown = () => radar.getState().frames.map((frame) => frame.overlays?.[0].uri);
   return { server, radar, shown };
 }
@@ -51,7 +50,7 @@ test("the tiles cover a view's corners, from a field's size to a continent's", (
 
 test('the newest frame loads first, and no picture is fetched twice', async () => {
   const { server, radar, shown } = setUp();
-  await Promise.all([radar.refresh(), radar.show(BOHEMIA)]);
+  await radar.refresh();
   assert.deepEqual(server.asked, ['10:10 7/69/43', '10:00 7/69/43']);
 
   const moving = radar.show(THRACE);
@@ -67,7 +66,7 @@ test('the newest frame loads first, and no picture is fetched twice', async () =
 test('a failure is reported beside what has loaded, until a retry works', async () => {
   const { server, radar, shown } = setUp();
   server.failures = { '10:00': 'source-busy' };
-  await Promise.all([radar.show(BOHEMIA), radar.refresh()]);
+  await radar.refresh();
   assert.deepEqual(shown(), [undefined, '10:10 7/69/43']);
   assert.equal(radar.getState().error.code, 'source-busy');
   server.failures = {};
@@ -75,9 +74,18 @@ test('a failure is reported beside what has loaded, until a retry works', async 
   assert.deepEqual([shown()[0], radar.getState().error], ['10:00 7/69/43', null]);
 });
 
-test('a frame that has just left the hour is dropped without an error', async () => {
+test('a frame that the source no longer has is dropped without an error', async () => {
   const { server, radar, shown } = setUp();
   server.failures = { '10:00': 'frame-gone' };
-  await Promise.all([radar.show(BOHEMIA), radar.refresh()]);
+  await radar.refresh();
   assert.deepEqual([shown(), radar.getState().error], [['10:10 7/69/43'], null]);
+});
+
+test('moving the map does not hide that the radar has stopped', async () => {
+  const { server, radar } = setUp();
+  await radar.refresh();
+  server.failures = { index: 'no-radar' };
+  await radar.refresh();
+  await radar.show(THRACE);
+  assert.equal(radar.getState().error.code, 'no-radar');
 });
