@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { PROJECT_ID } from '../../dev/addresses.js';
 import { functionSettings } from '../../dev/stack/functionSettings.js';
 import { TEST_PORTS, fromRoot } from '../../dev/stack/paths.js';
-import { adminDb, inbox } from '../support/emulator.js';
+import { adminDb, inbox, signedInClient } from '../support/emulator.js';
 import { newEmail } from '../support/identities.js';
 
 // The server's modules must find the emulators' addresses when they load.
@@ -133,4 +133,19 @@ test('the command refuses an unknown account, an empty answer and unquoted words
   await assert.rejects(reply(uid, ' '), { code: 1, stderr: /1 to 2000 characters/ });
   await assert.rejects(reply(uid, 'Hello', 'there'), { code: 1, stderr: /^Usage/ });
   assert.deepEqual(await ref.listCollections(), []);
+});
+
+test('the app can neither write as support nor change an answer', async () => {
+  const { services, user } = await signedInClient();
+  const write = (record) =>
+    services
+      .serverRecords(user.uid)
+      .write('messages', [
+        { ...record, userId: user.uid, updatedAt: '2200-01-01T00:00:00.000Z', deletedAt: null },
+      ]);
+  const answer = { ...message('Here'), from: 'support' };
+  await assert.rejects(write(answer), { code: 'refused' });
+  await adminDb.doc(`users/${user.uid}/messages/${answer.id}`).set(answer);
+  await assert.rejects(write({ ...answer, from: 'user' }), { code: 'refused' });
+  await write(message('ж'.repeat(2000)));
 });

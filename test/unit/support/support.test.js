@@ -7,17 +7,18 @@ import { openRecordStore } from '../../../src/store/recordStore.js';
 import { newestFirst, sendMessage } from '../../../src/store/support/messages.js';
 import { memoryStorage } from '../../support/memoryDevice.js';
 
-async function openChat() {
-  const records = await openRecordStore({ storage: memoryStorage(), uid: 'farmer' });
+async function openChat(storage = memoryStorage()) {
+  const records = await openRecordStore({ storage, uid: 'farmer' });
   return {
     send: (text, now) => sendMessage({ services: { newId: randomUUID }, records, now }, text),
     messages: () => newestFirst(records.getState().messages.all()),
   };
 }
 
-test('messages wait for sync in the order written, whatever the clock does', async () => {
-  const chat = await openChat();
-  await chat.send(' First\nline ', () => 5000);
+test('messages wait for sync in the order written, across a restart and a clock put back', async () => {
+  const storage = memoryStorage();
+  await (await openChat(storage)).send(' First\nline ', () => 5000);
+  const chat = await openChat(storage);
   await chat.send('Second', () => 1000);
   assert.deepEqual(
     chat.messages().map(({ from, text, syncState }) => [from, text, syncState]),
