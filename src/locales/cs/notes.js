@@ -85,7 +85,11 @@ export default {
     'photos-left-out': 'Poznámka pojme nejvýše {{limit}} fotek, ostatní proto byly vynechány.',
     'too-many-photos':
       'Poznámka pojme nejvýše {{limit}} fotek. Některé odeberte a uložte ji znovu.',
-    'photo-too-large':
-      'Nová fotka je větší než {{megabytes}} MB. Odeberte ji a uložte poznámku znovu.',
+    'photo-too-large': 'Jedna fotka byla větší než {{megabytes}} MB a nebyla přidána.',
+    'rough-fix':
+      'Poloha telefonu se může lišit o {{metres}} m. Povolte přesnou polohu a zkuste to znovu venku, nebo klepněte do mapy.',
   },
+  allowLocation: 'Povolit polohu',
+  draftLeft: 'Fieldturn se zavřel dřív, než byla poznámka uložena. Vaše práce zůstala zachována.',
+  resumeDraft: 'Dokončit poznámku',
 };

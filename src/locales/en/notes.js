@@ -76,6 +76,11 @@ export default {
     'photo-unreadable': 'A photo could not be read and was left out.',
     'photos-left-out': 'A note holds at most {{limit}} photos, so the rest were left out.',
     'too-many-photos': 'A note holds at most {{limit}} photos. Remove some and save again.',
-    'photo-too-large': 'A new photo is larger than {{megabytes}} MB. Remove it and save again.',
+    'photo-too-large': 'A photo was larger than {{megabytes}} MB and was left out.',
+    'rough-fix':
+      "The phone's position may be {{metres}} m off. Allow precise location and try again in the open, or tap the map.",
   },
+  allowLocation: 'Allow location',
+  draftLeft: 'Fieldturn was closed before a note was saved. Your work on it is still here.',
+  resumeDraft: 'Finish the note',
 };

@@ -84,7 +84,12 @@ export default {
       'O notiță poate avea cel mult {{limit}} fotografii, așa că restul au fost omise.',
     'too-many-photos':
       'O notiță poate avea cel mult {{limit}} fotografii. Eliminați câteva și salvați din nou.',
-    'photo-too-large':
-      'O fotografie nouă depășește {{megabytes}} MB. Eliminați-o și salvați din nou.',
+    'photo-too-large': 'O fotografie depășea {{megabytes}} MB și nu a fost adăugată.',
+    'rough-fix':
+      'Poziția telefonului poate avea o abatere de {{metres}} m. Permiteți localizarea precisă și încercați din nou în aer liber sau atingeți harta.',
   },
+  allowLocation: 'Permiteți localizarea',
+  draftLeft:
+    'Fieldturn s-a închis înainte de salvarea unei notițe. Ce ați introdus este încă aici.',
+  resumeDraft: 'Finalizați notița',
 };

@@ -1,22 +1,33 @@
 import * as Location from 'expo-location';
 import { codedError } from '../../domain/codedError.js';
 
-const FIX_TIMEOUT_MS = 15000;
+// With no signal to help it, a receiver needs half a minute for its first fix.
+const FIX_TIMEOUT_MS = 40000;
+
+// The library has no timeout of its own.
+const nextFix = () =>
+  new Promise((resolve, reject) => {
+    const giveUp = (cause) => reject(codedError('no-fix', {}, cause));
+    const timer = setTimeout(giveUp, FIX_TIMEOUT_MS);
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+      .then(({ coords }) => resolve(coords), giveUp)
+      .finally(() => clearTimeout(timer));
+  });
 
 export const location = {
   /** granted, denied or undetermined. It never prompts. */
   permission: async () => (await Location.getForegroundPermissionsAsync()).status,
 
+  /** Android says denied also when "Only this time" has run out, and then prompts again. */
+  canAsk: async () => (await Location.getForegroundPermissionsAsync()).canAskAgain,
+
   /** Asks for permission if need be, and gives [lon, lat]. */
-  async position() {
+  async position({ withinMetres = Infinity } = {}) {
     const { granted } = await Location.requestForegroundPermissionsAsync();
     if (!granted) throw codedError('location-denied');
-    return new Promise((resolve, reject) => {
-      const giveUp = (cause) => reject(codedError('no-fix', {}, cause));
-      const timer = setTimeout(giveUp, FIX_TIMEOUT_MS);
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
-        .then(({ coords }) => resolve([coords.longitude, coords.latitude]), giveUp)
-        .finally(() => clearTimeout(timer));
-    });
+    const { longitude, latitude, accuracy } = await nextFix();
+    // "Approximate" counts as granted, and is kilometres off.
+    if (accuracy > withinMetres) throw codedError('rough-fix', { metres: Math.round(accuracy) });
+    return [longitude, latitude];
   },
 };

@@ -1,7 +1,15 @@
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, Chip, FormField, PickerField } from '../../../components/index.js';
+import {
+  AppText,
+  Button,
+  Chip,
+  FormField,
+  Notice,
+  PickerField,
+  attempt,
+} from '../../../components/index.js';
 import { fieldAt } from '../../../domain/fields/geometry.js';
 import { coordinatesText } from '../../../domain/notes/share.js';
 import { useRecords } from '../../../store/context.js';
@@ -47,15 +55,14 @@ export const NotePlace = memo(function NotePlace({ lat, lon, fieldId, isNew, err
     placeAt(spot);
   }
 
-  const howTo = position ? t('notes.tapToMove') : t('notes.tapMap');
   const denied = gps.permission === 'denied';
 
   return (
     <>
       <FormField
         label={t('notes.location')}
-        hint={denied ? `${t('notes.locationOff')} ${howTo}` : howTo}
-        error={gps.error ? errorText(gps.error) : error}
+        hint={position ? t('notes.tapToMove') : t('notes.tapMap')}
+        error={gps.error ? errorText(gps.error, 'notes') : error}
       >
         {gps.permission && !denied && (
           <Button
@@ -89,6 +96,15 @@ export const NotePlace = memo(function NotePlace({ lat, lon, fieldId, isNew, err
           />
         )}
       </PickerField>
+      {denied && (
+        <Notice icon="locate" text={t('notes.locationOff')}>
+          <Button
+            kind="second"
+            label={t('notes.allowLocation')}
+            onPress={() => attempt(gps.allow)}
+          />
+        </Notice>
+      )}
       {choosing && (
         <FieldChoice
           title={t('notes.field')}

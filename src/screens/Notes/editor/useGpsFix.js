@@ -1,13 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../../../store/context.js';
+
+// A rougher fix could put the note in the wrong field.
+const PRECISION = { withinMetres: 100 };
 
 /**
  * Gives `onFix` the phone's [lon, lat] on `locate()`, and `atOnce` too if that needs no prompt.
  * `permission` is null until it is known. After `cancel()`, a late fix is ignored.
  */
 export function useGpsFix({ atOnce, onFix }) {
-  const { location } = useServices();
+  const { location, onForeground, openSettings } = useServices();
   const [permission, setPermission] = useState(null);
   const [search, setSearch] = useState({});
   const latest = useRef(0);
@@ -15,12 +17,12 @@ export function useGpsFix({ atOnce, onFix }) {
   async function locate() {
     const own = ++latest.current;
     setSearch({ busy: true });
-    const { position, error } = await location.position().then(
+    const { position, error } = await location.position(PRECISION).then(
       (found) => ({ position: found }),
       (failure) => ({ error: failure }),
     );
     const denied = error?.code === 'location-denied';
-    if (denied) setPermission('denied');
+    setPermission(denied ? 'denied' : 'granted');
     if (own !== latest.current) return;
     setSearch(denied ? {} : { error });
     if (position) onFix(position);
@@ -30,6 +32,8 @@ export function useGpsFix({ atOnce, onFix }) {
     latest.current += 1;
     setSearch({});
   }
+
+  const allow = async () => ((await location.canAsk()) ? locate() : openSettings());
 
   const onPermission = useEffectEvent((status) => {
     setPermission(status);
@@ -44,9 +48,9 @@ export function useGpsFix({ atOnce, onFix }) {
         .catch(() => 'undetermined')
         .then((status) => onPermission(status));
     read();
-    const wake = AppState.addEventListener('change', (state) => state === 'active' && read());
+    const wake = onForeground(read);
     return () => wake.remove();
-  }, [location]);
+  }, [location, onForeground]);
 
-  return { permission, ...search, locate, cancel };
+  return { permission, ...search, locate, cancel, allow };
 }
