@@ -17,6 +17,7 @@ export const files = {
   write,
   remove,
   copyIn: async (uri, name) => write(name, new Uint8Array(await (await fetch(uri)).arrayBuffer())),
+  removeCached: async (uri) => URL.revokeObjectURL(uri),
   read: async (name) => (await get(name, store)) ?? null,
 
   async uri(name) {

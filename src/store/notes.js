@@ -3,7 +3,8 @@ import { codedError } from '../domain/codedError.js';
 import { linkedFieldId } from '../domain/notes/list.js';
 import { UNTRIED } from '../domain/notes/photos.js';
 import { noteSchema } from '../domain/notes/schema.js';
-import { dropPictures, keepPicture, pictureName } from './photos/pictures.js';
+import { endDraft } from './noteDrafts.js';
+import { dropPictures } from './photos/pictures.js';
 import { removePhoto } from './photos/removals.js';
 
 function writeNote(tx, { id, values, opened = {} }) {
@@ -15,16 +16,13 @@ function writeNote(tx, { id, values, opened = {} }) {
   tx.save('notes', { ...note, fieldId: linkedFieldId(note, tx.tables.fields) });
 }
 
-function addPhotos(tx, noteId, drafts) {
+function addPhotos(tx, noteId, pictures) {
   const now = Date.now();
-  drafts.forEach((draft, i) =>
+  pictures.forEach((picture, i) =>
     tx.save('photos', {
-      id: draft.id,
+      ...picture,
       noteId,
-      localUri: pictureName(draft),
       remoteKey: null,
-      width: draft.width,
-      height: draft.height,
       // A millisecond apart, so that every device shows them in this order.
       createdAt: new Date(now + i).toISOString(),
       ...UNTRIED,
@@ -32,43 +30,36 @@ function addPhotos(tx, noteId, drafts) {
   );
 }
 
-/** Runs `change`, which gives the photos to remove. Their space is freed without waiting for sync. */
-async function removingPhotos({ records, files }, change) {
-  const names = await records.transact((tx) => {
-    const photos = change(tx);
-    for (const photo of photos) removePhoto(tx, photo);
-    return photos.map((photo) => photo.localUri);
-  });
-  await dropPictures(files, names);
-}
-
 /**
- * Saves a note and the changes to its photos, all or nothing. `opened` holds the values that
- * the editor began with, and `drafts` come from `draftPhotos`.
+ * Saves a draft, all or nothing. `opened` holds the values that the editor began with, and
+ * `added` comes from `keepPictures`.
  */
-export async function saveNote(workspace, { id, values, opened, drafts = [], removedIds = [] }) {
-  const valid = noteSchema.validateSync(values, { stripUnknown: true });
-  try {
-    for (const draft of drafts) await keepPicture(workspace.files, draft);
-    await removingPhotos(workspace, (tx) => {
-      const photos = tx.tables.photos.row(id);
-      const removed = photos.filter((photo) => removedIds.includes(photo.id));
-      // Two phones can pass the limit between them. Such a note can still be edited.
-      if (drafts.length && photos.length - removed.length + drafts.length > LIMITS.notePhotos)
-        throw codedError('too-many-photos', { limit: LIMITS.notePhotos });
-      writeNote(tx, { id, values: valid, opened });
-      addPhotos(tx, id, drafts);
-      return removed;
-    });
-  } catch (error) {
-    await dropPictures(workspace.files, drafts.map(pictureName));
-    throw error;
-  }
+export async function saveNote({ records, files }, draft) {
+  const { noteId, opened, added = [], removedIds = [] } = draft;
+  const values = noteSchema.validateSync(draft.values, { stripUnknown: true });
+  const unwanted = await records.transact((tx) => {
+    const photos = tx.tables.photos.row(noteId);
+    const removed = photos.filter((photo) => removedIds.includes(photo.id));
+    // Two phones can pass the limit between them. Such a note can still be edited.
+    if (added.length && photos.length - removed.length + added.length > LIMITS.notePhotos)
+      throw codedError('too-many-photos', { limit: LIMITS.notePhotos });
+    writeNote(tx, { id: noteId, values, opened });
+    addPhotos(tx, noteId, added);
+    for (const photo of removed) removePhoto(tx, photo);
+    endDraft(tx, noteId);
+    return removed;
+  });
+  await dropPictures(files, unwanted);
 }
 
-/** Deletes a note with its photos. Their uploads go once the deletion has synced. */
-export const deleteNote = (workspace, id) =>
-  removingPhotos(workspace, (tx) => {
-    tx.remove('notes', id);
-    return tx.tables.photos.row(id);
+/** Deletes a note with its draft and photos. Their uploads go once the deletion has synced. */
+export async function deleteNote({ records, files }, { noteId, added = [] }) {
+  const unwanted = await records.transact((tx) => {
+    const photos = tx.tables.photos.row(noteId);
+    tx.remove('notes', noteId);
+    for (const photo of photos) removePhoto(tx, photo);
+    endDraft(tx, noteId);
+    return photos;
   });
+  await dropPictures(files, [...unwanted, ...added]);
+}

@@ -13,6 +13,7 @@ import { CONTENT_WIDTH, space } from '../../constants/theme.js';
 import { ANY, filterNotes, newestFirst } from '../../domain/notes/list.js';
 import { useRecords } from '../../store/context.js';
 import { useSyncRefresh } from '../../store/sync/hooks.js';
+import { DraftNotice } from './DraftNotice.jsx';
 import { NoteCard } from './NoteCard.jsx';
 import { NoteFilters } from './NoteFilters.jsx';
 
@@ -43,6 +44,7 @@ export function NotesScreen({ navigation }) {
   if (!notes.length)
     return (
       <Screen title={t('common.tabs.Notes')}>
+        <DraftNotice style={styles.column} />
         <EmptyState
           icon="document-text-outline"
           title={t('notes.emptyTitle')}
@@ -55,6 +57,7 @@ export function NotesScreen({ navigation }) {
 
   return (
     <Screen title={t('common.tabs.Notes')}>
+      <DraftNotice style={styles.column} />
       <NoteFilters filter={{ fieldId, status }} onChange={setFilter} style={styles.column} />
       {shown.length ? (
         <FlatList

@@ -12,25 +12,19 @@ export const PictureFrame = ({ icon, style, children }) => (
   </View>
 );
 
-/** A saved photo or a draft. One that is out of this phone's reach shows `missingText`. */
-export function Picture({
-  photo: { uri: draftUri, localUri, remoteKey },
-  alt,
-  missingText,
-  style,
-}) {
+/** A photo that is out of this phone's reach shows `missingText`. */
+export function Picture({ photo: { localUri, remoteKey }, alt, missingText, style }) {
   const { mediaStore } = useServices();
   const { files } = useWorkspace();
   const online = useOnline();
-  const [savedUri, setSavedUri] = useState();
-  const uri = draftUri ?? savedUri;
+  const [uri, setUri] = useState();
 
   // An upload is looked for again when the connection returns.
   useEffect(() => {
     let wanted = true;
     pictureUri({ files, mediaStore }, { localUri, remoteKey })
       .catch(() => null)
-      .then((found) => wanted && setSavedUri(found));
+      .then((found) => wanted && setUri(found));
     return () => {
       wanted = false;
     };
@@ -55,7 +49,7 @@ export function Picture({
           aria-label={alt}
           // Android would otherwise decode all 2048 pixels for each thumbnail.
           resizeMethod="resize"
-          onError={() => setSavedUri(null)}
+          onError={() => setUri(null)}
           style={StyleSheet.absoluteFill}
         />
       )}

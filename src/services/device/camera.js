@@ -3,11 +3,12 @@ import * as ImagePicker from 'expo-image-picker';
 import { codedError } from '../../domain/codedError.js';
 import { JPEG_QUALITY, fittedSize } from '../../domain/notes/photos.js';
 
+const urisOf = (result) => result?.assets?.map((asset) => asset.uri) ?? [];
+
 async function urisFrom(source, askPermission, launch) {
   if (!(await askPermission()).granted) throw codedError(`${source}-denied`);
   try {
-    const { canceled, assets } = await launch();
-    return canceled ? [] : assets.map((asset) => asset.uri);
+    return urisOf(await launch());
   } catch (cause) {
     // Before Android 10 the camera asks for storage as well, once it is launched.
     const denied = cause.code === 'ERR_USER_REJECTED_PERMISSIONS';
@@ -15,7 +16,7 @@ async function urisFrom(source, askPermission, launch) {
   }
 }
 
-/** `take` and `pick` give the URIs of the chosen pictures, and none if the user backs out. */
+/** `take` and `pick` give copies in the cache folder, and none if the user backs out. */
 export const camera = {
   take: () =>
     urisFrom('camera', ImagePicker.requestCameraPermissionsAsync, ImagePicker.launchCameraAsync),
@@ -24,6 +25,9 @@ export const camera = {
     urisFrom('library', ImagePicker.requestMediaLibraryPermissionsAsync, () =>
       ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit: limit }),
     ),
+
+  /** What `take` or `pick` would have given, had Android not ended the app behind the camera. */
+  interrupted: async () => urisOf(await ImagePicker.getPendingResultAsync()),
 
   /** Gives `{ uri, width, height }` of a JPEG in the cache folder. */
   async resize(uri) {

@@ -20,4 +20,5 @@ export const files = {
   uri: async (name) => (fileAt(name).exists ? fileAt(name).uri : null),
   remove: async (name) => removeIfPresent(fileAt(name)),
   removeFolder: async (name) => removeIfPresent(new Directory(Paths.document, name)),
+  removeCached: async (uri) => removeIfPresent(new File(uri)),
 };

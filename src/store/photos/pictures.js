@@ -1,41 +1,57 @@
 import { LIMITS } from '@fieldturn/contract';
 import { codedError } from '../../domain/codedError.js';
 
+async function keepPicture(services, files, source) {
+  const id = services.newId();
+  const localUri = `photos/${id}.jpg`;
+  const cached = [source];
+  try {
+    const { uri, width, height } = await services.camera.resize(source).catch((cause) => {
+      throw codedError('photo-unreadable', {}, cause);
+    });
+    cached.push(uri);
+    await files.copyIn(uri, localUri).catch((cause) => {
+      throw codedError('save-failed', {}, cause);
+    });
+    if ((await files.read(localUri)).length > LIMITS.photoBytes)
+      throw codedError('photo-too-large', { megabytes: LIMITS.photoBytes / 2 ** 20 });
+    return { id, localUri, width, height };
+  } catch (error) {
+    await dropPictures(files, [{ localUri }]);
+    throw error;
+  } finally {
+    await dropCached(services, cached);
+  }
+}
+
+// Left in the cache, a picture would outlast its note and a sign-out.
+const dropCached = ({ files }, uris) => Promise.allSettled(uris.map(files.removeCached));
+
 /**
- * Resizes chosen pictures, one at a time, into drafts of `{ id, uri, width, height }` while there
- * is `room`. `problem` is a coded error that says why any were left out.
+ * Resizes chosen pictures into the user's `files`, one at a time and while there is `room`.
+ * Each is `{ id, localUri, width, height }`. `problem` says why any were left out.
  */
-export async function draftPhotos({ camera, newId }, uris, room) {
-  const drafts = [];
+export async function keepPictures({ services, files }, uris, room) {
+  const pictures = [];
   let problem = null;
-  for (const uri of uris) {
-    if (drafts.length >= room)
-      return { drafts, problem: codedError('photos-left-out', { limit: LIMITS.notePhotos }) };
+  for (const [i, uri] of uris.entries()) {
+    if (pictures.length >= room) {
+      await dropCached(services, uris.slice(i));
+      return { pictures, problem: codedError('photos-left-out', { limit: LIMITS.notePhotos }) };
+    }
     try {
-      drafts.push({ id: newId(), ...(await camera.resize(uri)) });
-    } catch (cause) {
-      problem = codedError('photo-unreadable', {}, cause);
+      pictures.push(await keepPicture(services, files, uri));
+    } catch (error) {
+      problem = error;
     }
   }
-  return { drafts, problem };
+  return { pictures, problem };
 }
 
-export const pictureName = (draft) => `photos/${draft.id}.jpg`;
+export const dropPictures = (files, photos) =>
+  Promise.allSettled(photos.map(({ localUri }) => localUri && files.remove(localUri)));
 
-/** Copies a draft out of the cache, which the system may empty, into the document folder. */
-export async function keepPicture(files, draft) {
-  await files.copyIn(draft.uri, pictureName(draft)).catch((cause) => {
-    throw codedError('save-failed', {}, cause);
-  });
-  const { length } = await files.read(pictureName(draft));
-  if (length > LIMITS.photoBytes)
-    throw codedError('photo-too-large', { megabytes: LIMITS.photoBytes / 2 ** 20 });
-}
-
-export const dropPictures = (files, names) =>
-  Promise.allSettled(names.filter(Boolean).map(files.remove));
-
-/** Where a saved photo can be shown from: this phone's copy, else its upload, else null. */
+/** Where a photo can be shown from: this phone's copy, else its upload, else null. */
 export async function pictureUri({ files, mediaStore }, { localUri, remoteKey }) {
   const here = localUri && (await files.uri(localUri));
   return here || (remoteKey && mediaStore ? mediaStore.get(remoteKey) : null);

@@ -3,11 +3,13 @@ import { setImmediate } from 'node:timers/promises';
 import { localMediaStore } from '../../../dev/localMediaStore.js';
 import { userFiles } from '../../../src/services/storage/userFiles.js';
 import { saveNote } from '../../../src/store/notes.js';
+import { keepPictures } from '../../../src/store/photos/pictures.js';
 import { createPhotoUploads } from '../../../src/store/photos/uploads.js';
 import { openRecordStore } from '../../../src/store/recordStore.js';
 import { memoryFiles, memoryStorage } from '../../support/memoryDevice.js';
 
 export const MINUTE = 60000;
+export const PICTURE = Uint8Array.of(1, 2, 3);
 export const VALUES = {
   title: 'Weed patch',
   body: '',
@@ -36,6 +38,17 @@ export async function openPhone(t, { withMediaStore = true } = {}) {
       return local.remove(key);
     },
   };
+  function inCache(bytes) {
+    const name = `cache/${randomUUID()}`;
+    disk.contents.set(name, bytes);
+    return name;
+  }
+  const camera = {
+    async resize(uri) {
+      const bytes = await disk.read(uri);
+      return bytes.length ? { uri: inCache(bytes), width: 4, height: 3 } : refuse();
+    },
+  };
   const network = {
     watch(onChange) {
       phone.setOnline = onChange;
@@ -52,6 +65,7 @@ export async function openPhone(t, { withMediaStore = true } = {}) {
     beforeRemove() {},
     all: (collection) => phone.records.getState()[collection].all(),
     pictures: () => namesIn('users/'),
+    cached: () => namesIn('cache/'),
     uploaded: () => namesIn('media/'),
 
     async restart() {
@@ -61,17 +75,17 @@ export async function openPhone(t, { withMediaStore = true } = {}) {
       phone.uploads = createPhotoUploads({ ...phone, services });
     },
 
-    draft(bytes = Uint8Array.of(1, 2, 3)) {
-      const id = randomUUID();
-      disk.contents.set(`cache/${id}`, bytes);
-      return { id, uri: `memory:cache/${id}`, width: 4, height: 3 };
+    /** Picks pictures of the given bytes. One of no bytes cannot be read. */
+    pick(contents, room = 10) {
+      const services = { camera, newId: randomUUID, files: { removeCached: disk.remove } };
+      return keepPictures({ services, files: phone.files }, contents.map(inCache), room);
     },
 
     async addNote(photoCount = 1) {
-      const id = randomUUID();
-      const drafts = Array.from({ length: photoCount }, () => phone.draft());
-      await saveNote(phone, { id, values: VALUES, drafts });
-      return id;
+      const noteId = randomUUID();
+      const { pictures } = await phone.pick(Array(photoCount).fill(PICTURE));
+      await saveNote(phone, { noteId, values: VALUES, added: pictures });
+      return noteId;
     },
 
     /** What a sync does when the server accepts everything. */

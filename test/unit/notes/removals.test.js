@@ -20,7 +20,7 @@ const leftOn = (phone) => [
 
 test('deleting a note removes its uploads, despite a refusal and a restart', async (t) => {
   const { phone, id } = await withUploadedNote(t, 2);
-  await deleteNote(phone, id);
+  await deleteNote(phone, { noteId: id });
   assert.deepEqual(phone.pictures(), []);
   phone.beforeRemove = refuse;
   await phone.sync();
@@ -35,7 +35,7 @@ test('deleting a note removes its uploads, despite a refusal and a restart', asy
 test('a deletion that loses to a newer edit keeps the upload', async (t) => {
   const { phone, id } = await withUploadedNote(t);
   const [[note], [photo]] = [phone.all('notes'), phone.all('photos')];
-  await deleteNote(phone, id);
+  await deleteNote(phone, { noteId: id });
   await phone.uploads.afterSync();
   await phone.records.transact((tx) => [tx.put('notes', note), tx.put('photos', photo)]);
   await phone.sync();
@@ -47,7 +47,7 @@ test('a photo deleted on its way up stays deleted', async (t) => {
   const phone = await openPhone(t);
   const id = await phone.addNote(2);
   const finish = await phone.startSlowUpload();
-  await deleteNote(phone, id);
+  await deleteNote(phone, { noteId: id });
   await finish();
   await phone.sync();
   assert.deepEqual(leftOn(phone), []);
@@ -88,7 +88,7 @@ for (const collection of ['notes', 'photos'])
 test('removing all uploads rejects while one remains, and misses none', async (t) => {
   const { phone, id } = await withUploadedNote(t);
   phone.beforeRemove = refuse;
-  await deleteNote(phone, id);
+  await deleteNote(phone, { noteId: id });
   await assert.rejects(phone.uploads.removeAllUploads(), { code: 'unreachable' });
 
   await phone.addNote(2);

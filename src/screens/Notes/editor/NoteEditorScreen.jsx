@@ -13,15 +13,15 @@ import {
   confirm,
   showToast,
   useAction,
-  useLeaveGuard,
 } from '../../../components/index.js';
 import { shareText } from '../../../domain/notes/share.js';
-import { useRecords, useServices, useWorkspace } from '../../../store/context.js';
+import { useRecords, useServices } from '../../../store/context.js';
 import { useFormat } from '../../../store/format.js';
-import { deleteNote } from '../../../store/notes.js';
+import { deleteNote, saveNote } from '../../../store/notes.js';
 import { StatusBadge } from '../StatusBadge.jsx';
 import { NotePhotos } from './NotePhotos.jsx';
 import { NotePlace } from './NotePlace.jsx';
+import { useKeptDraft } from './useKeptDraft.js';
 import { useNoteForm } from './useNoteForm.js';
 import { usePhotoSources } from './usePhotoSources.js';
 
@@ -30,32 +30,25 @@ const TOGGLES = {
   resolved: { status: 'open', label: 'notes.reopen', done: 'notes.reopened' },
 };
 
-export function NoteEditorScreen({ navigation, route: { params = {} } }) {
+export function NoteEditorScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const services = useServices();
-  const workspace = useWorkspace();
   const format = useFormat();
   const page = useRef(null);
   const form = useNoteForm(params);
-  const { note, values } = form;
+  const { values, isNew } = form;
+  const note = useRecords((state) => state.notes.get(form.noteId));
   const photoSources = usePhotoSources(form);
   const field = useRecords((state) => state.fields.get(values.fieldId));
-  const release = useLeaveGuard(form.unsaved || photoSources.busy);
-  const isNew = !params.noteId;
+  const finish = useKeptDraft(form, form.unsaved || photoSources.busy);
   const toggle = TOGGLES[note?.status];
-
-  function leave(message) {
-    release();
-    navigation.goBack();
-    showToast(message);
-  }
 
   const [save, saving] = useAction(async (changes, message) => {
     const wrong = await form.check();
     if (wrong.includes('title') || wrong.includes('body')) return page.current.scrollTo({ y: 0 });
     if (wrong.length) return page.current.scrollToEnd();
-    await form.save(changes);
-    leave(message);
+    await finish(saveNote, changes);
+    showToast(message);
   }, 'notes');
 
   const [remove] = useAction(async () => {
@@ -66,8 +59,8 @@ export function NoteEditorScreen({ navigation, route: { params = {} } }) {
       danger: true,
     });
     if (!agreed) return;
-    await deleteNote(workspace, form.id);
-    leave(t('notes.deleted'));
+    await finish(deleteNote);
+    showToast(t('notes.deleted'));
   }, 'notes');
 
   const [share] = useAction(() => services.share(shareText(values, field?.name)), 'notes');
@@ -138,7 +131,7 @@ export function NoteEditorScreen({ navigation, route: { params = {} } }) {
           lat={values.lat}
           lon={values.lon}
           fieldId={values.fieldId}
-          isNew={isNew}
+          isNew={isNew && !form.resumed}
           error={form.errorOf('lat')}
           onChange={form.change}
         />

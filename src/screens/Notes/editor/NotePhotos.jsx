@@ -10,7 +10,7 @@ import { Picture, PictureFrame } from '../Picture.jsx';
 import { PhotoSheet } from './PhotoSheet.jsx';
 import { UploadNotice } from './UploadNotice.jsx';
 
-export function NotePhotos({ form: { id, photos, removePhoto }, sources }) {
+export function NotePhotos({ form: { noteId, photos, removePhoto }, sources }) {
   const { t } = useTranslation();
   const { openSettings } = useServices();
   const [viewedId, setViewedId] = useState(null);
@@ -70,7 +70,7 @@ export function NotePhotos({ form: { id, photos, removePhoto }, sources }) {
           )}
         </Notice>
       )}
-      <UploadNotice noteId={id} photos={photos} />
+      <UploadNotice noteId={noteId} photos={photos} />
       {viewed && (
         <PhotoSheet
           title={nameOf(viewed)}

@@ -1,0 +1,45 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useMemo, useRef } from 'react';
+import { attempt, confirmDiscard } from '../../../components/index.js';
+import { useWorkspace } from '../../../store/context.js';
+import { discardDraft, keepDraft } from '../../../store/noteDrafts.js';
+
+/**
+ * Keeps unsaved work on disk until the user agrees to discard it. Gives `finish(store)`, which
+ * hands the draft to `saveNote` or `deleteNote` and then leaves the screen.
+ */
+export function useKeptDraft({ noteId, opened, values, added, removedIds }, unsaved) {
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const draft = useMemo(
+    () => ({ noteId, opened, values, added, removedIds }),
+    [noteId, opened, values, added, removedIds],
+  );
+  const ended = useRef(false);
+
+  useEffect(() => {
+    if (ended.current) return;
+    // The work is still on screen, and Save says so if the disk stays full.
+    (unsaved ? keepDraft : discardDraft)(workspace, draft).catch(() => {});
+  }, [workspace, draft, unsaved]);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (!ended.current) {
+      if (!(await confirmDiscard())) return;
+      ended.current = true;
+      await attempt(() => discardDraft(workspace, draft));
+    }
+    navigation.dispatch(data.action);
+  });
+
+  return async function finish(store, changes) {
+    ended.current = true;
+    try {
+      await store(workspace, { ...draft, values: { ...values, ...changes } });
+    } catch (error) {
+      ended.current = false;
+      throw error;
+    }
+    navigation.goBack();
+  };
+}

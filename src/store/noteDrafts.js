@@ -1,0 +1,23 @@
+import { dropPictures } from './photos/pictures.js';
+
+// A draft is an editor's unsaved work: `{ noteId, opened, values, added, removedIds }`. It is
+// kept on this device because the system may end the app, as Android does behind the camera.
+const PREFIX = 'note-draft-';
+
+export const anyDraft = (meta) => meta.all().find(({ id }) => id.startsWith(PREFIX));
+export const draftOf = (meta, noteId) => meta.get(PREFIX + noteId);
+
+export const keepDraft = ({ records }, draft) =>
+  records.transact((tx) => tx.put('meta', { ...draft, id: PREFIX + draft.noteId }));
+
+export const endDraft = (tx, noteId) => tx.purge('meta', PREFIX + noteId);
+
+/** Gives up a draft and the pictures that it added. */
+export async function discardDraft({ records, files }, { noteId, added }) {
+  const kept = await records.transact((tx) => {
+    endDraft(tx, noteId);
+    return draftOf(tx.tables.meta, noteId);
+  });
+  // The copy on disk has any picture that came in while the user was being asked.
+  await dropPictures(files, [...added, ...(kept?.added ?? [])]);
+}
