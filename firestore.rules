@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // The keys repeat functions/contract/records.js and the numbers repeat limits.js beside it.
-// test/emulator/rules.test.js holds them together. Whatever is not matched is closed.
+// test/emulator/recordRules.test.js holds them together. Whatever is not matched is closed.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isText(value, shortest, longest) {
@@ -153,7 +153,7 @@ service cloud.firestore {
       match /{collection}/{id} {
         allow read: if isActiveOwner() && collection in [
           'settings', 'fields', 'seasons', 'preferences', 'notes', 'photos', 'messages',
-          'imagery', 'scenes', 'sceneTiles'
+          'imagery', 'scenes'
         ];
       }
 

@@ -24,6 +24,7 @@ export function createSession(services) {
   async function enter({ uid, email, leaving }) {
     if (current()?.user.uid === uid) return;
     await current()?.close();
+    store.setState({ workspace: null });
     const workspace = await openWorkspace(services, { uid, email });
     store.setState({ status: 'signedIn', workspace, expiredEmail: null });
     if (leaving) stayIfSyncWorks(workspace);

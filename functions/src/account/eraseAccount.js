@@ -9,7 +9,10 @@ export async function eraseAccount(uid) {
     await account.ref.update({ status: 'deleting' });
     await codeRef(account.get('email')).delete();
   }
-  await db.recursiveDelete(account.ref);
+  // One recursive deletion of it all would drop the `deleting` mark even when a record remains.
+  for (const collection of await account.ref.listCollections())
+    await db.recursiveDelete(collection);
+  await account.ref.delete();
   await auth.deleteUser(uid).catch((error) => {
     if (error.code !== 'auth/user-not-found') throw error;
   });

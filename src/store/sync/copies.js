@@ -1,7 +1,11 @@
 import { COLLECTIONS } from '../../services/storage/collections.js';
 import { takeDeletion } from './deletions.js';
 
-const DEVICE_ONLY_KEYS = { photos: ['localUri', 'attempts', 'retryAt'] };
+// Only this device knows a photo's file and, until it is uploaded, how the attempts went.
+const deviceOnlyKeys = (collection, { remoteKey }) =>
+  collection === 'photos'
+    ? ['localUri', 'attempts', 'retryAt', ...(remoteKey ? [] : ['uploadState'])]
+    : [];
 
 export const isSame = (a, b) =>
   Object.keys({ ...a, ...b }).every(
@@ -17,7 +21,7 @@ export function takeCopy(tx, collection, copy, now) {
   if (copy.deletedAt) return takeDeletion(tx, collection, copy, now);
   const mine = tx.stored(collection, copy.id) ?? {};
   const taken = { ...copy, syncState: 'synced' };
-  for (const key of DEVICE_ONLY_KEYS[collection] ?? []) if (key in mine) taken[key] = mine[key];
+  for (const key of deviceOnlyKeys(collection, copy)) if (key in mine) taken[key] = mine[key];
   if (!isSame(mine, taken)) tx.put(collection, taken);
 }
 

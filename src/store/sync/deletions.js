@@ -19,6 +19,10 @@ export function takeDeletion(tx, collection, { id, updatedAt }, now) {
 
 export function forgetPastDeletions(tx, now) {
   for (const { id, collection, recordId, time } of tx.tables.meta.all())
-    if (id.startsWith(PREFIX) && time < now() && !tx.stored(collection, recordId))
+    if (
+      id.startsWith(PREFIX) &&
+      time < now() &&
+      tx.stored(collection, recordId)?.syncState !== 'dirty'
+    )
       tx.purge('meta', id);
 }
