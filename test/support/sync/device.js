@@ -3,6 +3,7 @@ import { openRecordStore } from '../../../src/store/recordStore.js';
 import { createSync } from '../../../src/store/sync/index.js';
 import { unsentWork } from '../../../src/store/sync/unsent.js';
 import { memoryStorage } from '../memoryDevice.js';
+import { memoryServer } from './memoryServer.js';
 import { saveSample } from './samples.js';
 
 const IDLE = { async afterSync() {} };
@@ -31,4 +32,12 @@ export async function openDevice({ uid = 'farmer', storage = memoryStorage(), no
 /** Syncs one device after another, and fails if any cannot. */
 export async function syncInTurn(...devices) {
   for (const device of devices) assert.ifError((await device.sync.run()).failure);
+}
+
+/** Devices of one user on one server in memory, closed when the test ends. */
+export async function openDevices(t, ...partsOfEach) {
+  const server = memoryServer();
+  const devices = await Promise.all(partsOfEach.map((parts) => openDevice({ server, ...parts })));
+  t.after(() => Promise.all(devices.map((device) => device.close())));
+  return [server, ...devices];
 }

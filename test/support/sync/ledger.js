@@ -51,6 +51,7 @@ export function createLedger() {
       edits.push({ collection, id, time, content: contentOf(collection, record) });
     },
 
+    /** Gives the number of records that the devices hold. */
     check([first, ...others]) {
       for (const device of [first, ...others]) {
         assert.deepEqual(device.unsent(), { waiting: [], refused: [], photos: [] });
@@ -60,6 +61,7 @@ export function createLedger() {
         assert.ok(!fieldId || first.get('fields', fieldId), `${id} outlived its field`);
       for (const history of groupBy(edits, (edit) => `${edit.collection}/${edit.id}`).values())
         checkRecord(history, first);
+      return contentsOf(first).flat().length;
     },
   };
 }

@@ -69,7 +69,7 @@ export function memoryServer(now = Date.now) {
 
     async recountFields() {},
 
-    runTriggers() {
+    finishTriggers() {
       for (const fieldId of untriggered) {
         const { deletedAt } = folders.fields.get(fieldId);
         const ofField = (name) =>

@@ -18,7 +18,8 @@ function chooseEdit(tables, { pick, uid, mark }) {
   return pick([
     ['settings', uid, { language: pick(['en', 'bg', 'cs', 'ro']) }],
     ['fields', pick([mark, fieldId]), { name: mark }],
-    ['fields', pick([fieldId, undefined])],
+    // Half of the fields are never deleted, so that nothing can excuse the loss of their seasons.
+    ['fields', /[13579]$/.test(fieldId) && fieldId],
     ['seasons', `${fieldId}-${year}`, { fieldId, year, crop: mark }],
     ['seasons', `${fieldId}-${year}`, { fieldId, year, crop: pick([mark, null]) }],
     ['preferences', 'targets', { value: [[mark]] }],
@@ -93,7 +94,7 @@ export async function simulate({ seed, steps = 1500, uid = 'farmer', server }) {
     [3, lose],
     [2, cutPower],
     [1, () => (time += pick([0.05, 0.1, 1.5]) * HOUR)],
-    [2, () => server.runTriggers?.()],
+    [2, () => server.finishTriggers()],
   ].flatMap(([weight, move]) => Array(weight).fill(move));
 
   try {
@@ -106,13 +107,12 @@ export async function simulate({ seed, steps = 1500, uid = 'farmer', server }) {
     // One round sends what is left, the next hands it round, the third brings any clearing up.
     for (let round = 0; round < 3; round += 1) {
       await syncInTurn(...devices);
-      server.runTriggers?.();
+      await server.finishTriggers();
       time += 0.1 * HOUR;
     }
     devices.push(await open(1));
     await syncInTurn(devices.at(-1));
-    ledger.check(devices);
-    return events;
+    return { ...events, recordsKept: ledger.check(devices) };
   } catch (cause) {
     throw new Error(`The simulation failed with seed ${seed}: ${cause.message}`, { cause });
   } finally {

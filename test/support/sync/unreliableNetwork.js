@@ -1,6 +1,6 @@
 import { codedError } from '../../../src/domain/codedError.js';
 
-const CALLS = ['write', 'read', 'changesAfter', 'recountFields'];
+export const CALLS = ['write', 'read', 'changesAfter', 'recountFields'];
 const LONGEST_COMMIT_MS = 270000;
 
 /** Holds each request and each reply in flight until it is told to deliver or to lose it. */
