@@ -89,7 +89,7 @@ export default {
     'rough-fix':
       'Poloha telefonu se může lišit o {{metres}} m. Povolte přesnou polohu a zkuste to znovu venku, nebo klepněte do mapy.',
   },
-  allowLocation: 'Povolit polohu',
+  allowLocation: 'Povolit',
   draftLeft: 'Fieldturn se zavřel dřív, než byla poznámka uložena. Vaše práce zůstala zachována.',
   resumeDraft: 'Dokončit poznámku',
 };

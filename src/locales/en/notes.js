@@ -80,7 +80,7 @@ export default {
     'rough-fix':
       "The phone's position may be {{metres}} m off. Allow precise location and try again in the open, or tap the map.",
   },
-  allowLocation: 'Allow location',
+  allowLocation: 'Allow',
   draftLeft: 'Fieldturn was closed before a note was saved. Your work on it is still here.',
   resumeDraft: 'Finish the note',
 };

@@ -88,7 +88,7 @@ export default {
     'rough-fix':
       'Poziția telefonului poate avea o abatere de {{metres}} m. Permiteți localizarea precisă și încercați din nou în aer liber sau atingeți harta.',
   },
-  allowLocation: 'Permiteți localizarea',
+  allowLocation: 'Permiteți',
   draftLeft:
     'Fieldturn s-a închis înainte de salvarea unei notițe. Ce ați introdus este încă aici.',
   resumeDraft: 'Finalizați notița',

@@ -46,9 +46,7 @@ export const NoteCard = memo(function NoteCard({ note }) {
         )}
       </View>
       <Fill style={styles.summary}>
-        <AppText kind="strong" numberOfLines={2}>
-          {note.title}
-        </AppText>
+        <AppText kind="strong">{note.title}</AppText>
         <Detail icon="map-outline" text={fieldName ?? t('notes.noField')} />
         <Row wrap style={styles.foot}>
           <Detail icon="calendar-outline" text={format.date(note.createdAt)} />

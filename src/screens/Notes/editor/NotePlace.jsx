@@ -1,20 +1,12 @@
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  Button,
-  Chip,
-  FormField,
-  Notice,
-  PickerField,
-  attempt,
-} from '../../../components/index.js';
+import { AppText, Chip, FormField, PickerField } from '../../../components/index.js';
 import { fieldAt } from '../../../domain/fields/geometry.js';
 import { coordinatesText } from '../../../domain/notes/share.js';
 import { useRecords } from '../../../store/context.js';
-import { errorText } from '../../../utils/errorText.js';
 import { FieldChoice } from '../FieldChoice.jsx';
+import { GpsControl } from './GpsControl.jsx';
 import { SpotMap, closeUpOf } from './SpotMap.jsx';
 import { useGpsFix } from './useGpsFix.js';
 
@@ -55,24 +47,14 @@ export const NotePlace = memo(function NotePlace({ lat, lon, fieldId, isNew, err
     placeAt(spot);
   }
 
-  const denied = gps.permission === 'denied';
-
   return (
     <>
       <FormField
         label={t('notes.location')}
         hint={position ? t('notes.tapToMove') : t('notes.tapMap')}
-        error={gps.error ? errorText(gps.error, 'notes') : error}
+        error={error}
       >
-        {gps.permission && !denied && (
-          <Button
-            kind="second"
-            icon="locate"
-            label={t('notes.myLocation')}
-            busy={gps.busy}
-            onPress={gps.locate}
-          />
-        )}
+        <GpsControl gps={gps} />
         <SpotMap ref={map} fields={fields} linked={linked} position={position} onPress={tap} />
         {position && (
           <AppText kind="strong" selectable testID="note-coordinates">
@@ -96,15 +78,6 @@ export const NotePlace = memo(function NotePlace({ lat, lon, fieldId, isNew, err
           />
         )}
       </PickerField>
-      {denied && (
-        <Notice icon="locate" text={t('notes.locationOff')}>
-          <Button
-            kind="second"
-            label={t('notes.allowLocation')}
-            onPress={() => attempt(gps.allow)}
-          />
-        </Notice>
-      )}
       {choosing && (
         <FieldChoice
           title={t('notes.field')}

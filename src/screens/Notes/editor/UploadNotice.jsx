@@ -12,7 +12,8 @@ export function UploadNotice({ noteId, photos }) {
   const format = useFormat();
   const online = useOnline();
   const [retry, busy] = useAction(() => photoUploads.retry(noteId), 'notes');
-  const progress = uploadProgress(photos);
+  const saved = photos.filter((photo) => photo.noteId);
+  const progress = uploadProgress(saved);
 
   if (!mediaStore && photos.length)
     return <Notice icon="phone-portrait-outline" text={t('notes.photosStayHere')} />;
