@@ -1,8 +1,22 @@
 import { centreOf } from '../../src/domain/fields/geometry.js';
-import { button, openTab } from './browser.js';
+import { button, openSignedIn, openTab, recordsOf } from './browser.js';
 
 export const noteCards = (page) => page.getByTestId('note-card');
 export const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+export const coordinates = (page) => page.getByTestId('note-coordinates');
+export const syncNow = (page) =>
+  page.evaluate(() => window.fieldturn.session.getState().workspace.sync.run());
+
+export async function openFarm(page, fieldCount) {
+  await openSignedIn(page, { farm: { fieldCount, seasonCount: 1 } });
+  return recordsOf(page, 'fields');
+}
+
+export async function saveNote(page) {
+  await button(page, 'Save').click();
+  await textbox(page, 'Title').waitFor({ state: 'hidden' });
+}
 
 export async function startNote(page, title) {
   await openTab(page, 'Notes');
@@ -63,3 +77,20 @@ export async function choosePhotos(page, source, files) {
   ]);
   await chooser.setFiles(files);
 }
+
+/** The type and size of each upload, or null for a key that holds nothing. */
+export const uploadsOf = (page, photos) =>
+  page.evaluate(
+    (keys) =>
+      Promise.all(
+        keys.map(async (key) => {
+          const uri = await window.fieldturn.services.mediaStore.get(key);
+          if (!uri) return null;
+          const blob = await (await fetch(uri)).blob();
+          const { width, height } = await createImageBitmap(blob);
+          const isJpeg = new DataView(await blob.arrayBuffer()).getUint16(0) === 0xffd8;
+          return `${isJpeg ? 'JPEG' : 'other'} ${width}x${height}`;
+        }),
+      ),
+    photos.map((photo) => photo.remoteKey),
+  );
