@@ -10,6 +10,9 @@ import { GpsControl } from './GpsControl.jsx';
 import { SpotMap, closeUpOf } from './SpotMap.jsx';
 import { useGpsFix } from './useGpsFix.js';
 
+// A rougher fix could put the note in the wrong field.
+const FIX_METRES = 100;
+
 /** Where a note is: its spot, by GPS or a tap on the map, and its field. */
 export const NotePlace = memo(function NotePlace({ lat, lon, fieldId, isNew, error, onChange }) {
   const { t } = useTranslation();
@@ -36,6 +39,7 @@ export const NotePlace = memo(function NotePlace({ lat, lon, fieldId, isNew, err
 
   const gps = useGpsFix({
     atOnce: !position,
+    withinMetres: FIX_METRES,
     onFix(spot) {
       placeAt(spot);
       map.current?.show(closeUpOf(spot));

@@ -1,14 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '../../../store/context.js';
 
-// A rougher fix could put the note in the wrong field.
-const PRECISION = { withinMetres: 100 };
-
 /**
  * Gives `onFix` the phone's [lon, lat] on `locate()`, and `atOnce` too if that needs no prompt.
  * `permission` is null until it is known. After `cancel()`, a late fix is ignored.
  */
-export function useGpsFix({ atOnce, onFix }) {
+export function useGpsFix({ atOnce, withinMetres, onFix }) {
   const { location, onForeground, openSettings } = useServices();
   const [permission, setPermission] = useState(null);
   const [search, setSearch] = useState({});
@@ -17,7 +14,7 @@ export function useGpsFix({ atOnce, onFix }) {
   async function locate() {
     const own = ++latest.current;
     setSearch({ busy: true });
-    const { position, error } = await location.position(PRECISION).then(
+    const { position, error } = await location.position({ withinMetres }).then(
       (found) => ({ position: found }),
       (failure) => ({ error: failure }),
     );
