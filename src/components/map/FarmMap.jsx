@@ -35,6 +35,7 @@ export function FarmMap({
   overlays = NONE,
   markers = NONE,
   buttons,
+  zoomButtons,
   onPress,
   onMarkerPress,
   onMarkerMove,
@@ -87,7 +88,7 @@ export function FarmMap({
       {missing && <PlainSurface {...surface} />}
       <View style={styles.buttons}>
         {buttons}
-        {missing && (
+        {(zoomButtons || missing) && (
           <>
             <MapButton icon="add" label={t('fields.map.zoomIn')} onPress={zoom(0.5)} />
             <MapButton icon="remove" label={t('fields.map.zoomOut')} onPress={zoom(2)} />

@@ -42,7 +42,7 @@ const KINDS = {
   pin: { anchor: TIP, draw: () => <Pin fill={colours.rain} /> },
   resolved: { anchor: TIP, layer: 1, draw: () => <Pin fill={colours.grey} /> },
   corner: { draw: () => <Dot r={8} fill={colours.white} stroke={colours.forest} /> },
-  newest: { draw: () => <Dot r={8} fill={colours.lime} stroke={colours.forest} /> },
+  last: { draw: () => <Dot r={8} fill={colours.lime} stroke={colours.forest} /> },
   chosen: {
     layer: 3,
     draw: () => <Dot r={12} fill={colours.forest} stroke={colours.lime} strokeWidth={5} />,

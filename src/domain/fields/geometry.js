@@ -8,7 +8,7 @@ const METRES_PER_DEGREE = 111320;
 export const DEFAULT_BOUNDS = [12, 41, 30, 51];
 
 /** How long a degree of longitude is at this latitude, as a share of a degree of latitude. */
-export const lonShareAt = (lat) => Math.cos((lat * Math.PI) / 180);
+const lonShareAt = (lat) => Math.cos((lat * Math.PI) / 180);
 
 const knownBounds = new WeakMap();
 
@@ -41,6 +41,22 @@ export function scaleBounds([west, south, east, north], factor) {
 
 export const widthInMetres = ([west, south, east, north]) =>
   (east - west) * lonShareAt((south + north) / 2) * METRES_PER_DEGREE;
+
+/** Metres east and north of an origin. Over a field, the ground is as good as flat. */
+const offsetFrom = (origin, [lon, lat]) => [
+  (lon - origin[0]) * lonShareAt(origin[1]) * METRES_PER_DEGREE,
+  (lat - origin[1]) * METRES_PER_DEGREE,
+];
+
+export const metresBetween = (a, b) => Math.hypot(...offsetFrom(a, b));
+
+export function metresToEdge(position, from, to) {
+  const [x, y] = offsetFrom(from, position);
+  const [edgeX, edgeY] = offsetFrom(from, to);
+  const along = (x * edgeX + y * edgeY) / (edgeX ** 2 + edgeY ** 2) || 0;
+  const share = Math.min(1, Math.max(0, along));
+  return Math.hypot(x - edgeX * share, y - edgeY * share);
+}
 
 export const boundsMeet = (a, b) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 export const isWithin = (bounds, [lon, lat]) => boundsMeet(bounds, [lon, lat, lon, lat]);
@@ -75,3 +91,11 @@ export const fieldAt = (fields, position) =>
         isWithin(geometryBounds(boundary), position) && booleanPointInPolygon(position, boundary),
     )
     .sort((a, b) => a.areaHa - b.areaHa)[0];
+
+/** Where the next field is likely to be: around the one added last, with room for a neighbour. */
+export function boundsForNextField(fields) {
+  if (!fields.length) return DEFAULT_BOUNDS;
+  const latest = fields.reduce((a, b) => (b.createdAt > a.createdAt ? b : a));
+  const side = Math.sqrt(latest.areaHa) * 100;
+  return boundsAround(centreOf(latest), Math.max(400, side * 1.5));
+}

@@ -1,1 +1,58 @@
-export default {};
+export default {
+  none: 'Zatím bez NDVI',
+  dates: 'Data snímků',
+  cloud: 'oblačnost {{percent}}',
+  tooCloudy: 'příliš oblačno',
+  availableOnline: 'Dostupné online',
+  loading: 'Snímek se načítá…',
+  notOnDevice:
+    'Snímek z {{date}} v telefonu není, ukládá se posledních šest měsíců. Otevřete ho po připojení.',
+  notLoaded: 'Snímek z {{date}} se nepodařilo načíst.',
+  mostlyHidden: 'Oblačnost, stín nebo sníh zakrývá {{percent}} pole. Hodnoty platí jen pro zbytek.',
+  whollyHidden: 'Oblačnost, stín nebo sníh zakrývá celé pole. Vyberte jiné datum.',
+  figures: {
+    meanNdvi: 'Průměr',
+    minNdvi: 'Minimum',
+    maxNdvi: 'Maximum',
+  },
+  bands: {
+    bare: 'holá půda/stres',
+    moderate: 'střední porost',
+    healthy: 'zdravý porost',
+  },
+  zoneKey: 'problémová zóna',
+  hiddenKey: 'zakryto mrakem, stínem či sněhem',
+  zones: 'Problémové zóny: {{area}}',
+  zonesText: '{{percent}} pole je výrazně pod průměrem.',
+  noZones: 'K tomuto datu nejsou vidět problémové zóny.',
+  showZone: 'Zobrazit na mapě zónu o výměře {{area}}',
+  smallerZones: 'Menší zóny: {{number}}',
+  curve: 'NDVI během sezóny',
+  peak: 'Vrchol {{value}} dne {{date}}',
+  sowing: 'Setí',
+  harvest: 'Sklizeň',
+  compare: 'Porovnat',
+  before: 'Před',
+  after: 'Po',
+  changes: {
+    meanNdvi: 'Průměrné NDVI',
+    problemAreaHa: 'Problémová plocha',
+  },
+  unevenGround: 'Část pole je zakrytá, proto obě data nezachycují úplně stejnou plochu.',
+  needsTwoDates: 'K porovnání jsou třeba dva jasné snímky',
+  sample: 'Ukázka',
+  credit: 'Obsahuje upravená data Copernicus Sentinel {{years}}',
+  sampleCredit:
+    'Tyto snímky jsou ukázkové a nezachycují toto pole. Skutečné obsahují upravená data Copernicus Sentinel.',
+  status: {
+    waiting: 'Družicové snímky se připraví, jakmile se pole synchronizuje.',
+    preparing:
+      'Připravují se družicové snímky za poslední rok, od nejnovějších. Tuto obrazovku můžete opustit.',
+    offline: 'V telefonu zatím nejsou družicové snímky tohoto pole. Získáte je po připojení.',
+    failed: 'Některé družicové snímky tohoto pole se nepodařilo připravit.',
+    'not-set-up': 'Družicové snímky nejsou na serveru nastaveny.',
+    none: 'Toto pole nepokrývá žádný družicový snímek za poslední rok. Nové se hledají každý den.',
+    'all-cloudy':
+      'Všechny dosavadní snímky jsou na posouzení porostu příliš oblačné. Družice přeletí znovu asi do pěti dnů.',
+  },
+};

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Fill, Page, Row, Screen } from '../../components/index.js';
+import { space } from '../../constants/theme.js';
+import { useServices } from '../../store/context.js';
+import { addFields } from '../../store/fields.js';
+import { SketchMap } from './draw/SketchMap.jsx';
+import { SketchStatus } from './draw/SketchStatus.jsx';
+import { useSketch } from './draw/useSketch.js';
+import { CropInput, NameInput, SowingInput } from './form/inputs.jsx';
+import { useFieldForm } from './form/useFieldForm.js';
+
+export function DrawFieldScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { newId } = useServices();
+  const [id] = useState(() => newId());
+  const drawing = useSketch();
+  const form = useFieldForm(
+    { id },
+    {
+      saveField: (tx, field) => addFields(tx, [{ ...field, boundary: drawing.boundary }]),
+      onSaved: () => navigation.replace('FieldDetail', { fieldId: id }),
+      hasDrawing: drawing.changed,
+    },
+  );
+
+  return (
+    <Screen
+      title={t('fields.draw.title')}
+      footer={
+        <Button
+          label={t('common.save')}
+          disabled={!!drawing.problem}
+          busy={form.saving}
+          onPress={form.save}
+        />
+      }
+    >
+      <SketchMap drawing={drawing} />
+      <SketchStatus drawing={drawing} />
+      <Page style={styles.form} contentContainerStyle={styles.inputs}>
+        <Row style={styles.pair}>
+          <Fill>
+            <NameInput form={form} />
+          </Fill>
+          <Fill style={styles.crop}>
+            <CropInput form={form} />
+          </Fill>
+        </Row>
+        {!!form.values.crop && <SowingInput form={form} />}
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexGrow: 0 },
+  inputs: { gap: space.md, paddingVertical: space.md },
+  pair: { alignItems: 'flex-start' },
+  crop: { flex: 1.3 },
+});
