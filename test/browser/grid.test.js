@@ -7,7 +7,7 @@ import {
   setOffline,
   test,
 } from '../support/browserTest.js';
-import { fromGridMenu, gridCell, setCell, typeCrop } from '../support/grid.js';
+import { expectCell, fromGridMenu, gridCell, setCell, typeCrop } from '../support/grid.js';
 import { tapMap } from '../support/map.js';
 
 /** The grid, offline, on a day of 2027 unless told otherwise. Its fields start with no history. */
@@ -23,9 +23,6 @@ async function openGrid(page, { day = '2027-02-10T10:00', ...farm } = {}) {
   });
   await openTab(page, 'Rotation');
 }
-
-const expectCell = (page, name, year, state) =>
-  expect(gridCell(page, name, year)).toHaveAttribute('aria-label', `${name}, ${year}, ${state}`);
 
 async function pickDate(page, label, date) {
   await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();

@@ -1,16 +1,7 @@
 import { button, expect, openApp, openSignedIn, setOffline, test } from '../support/browserTest.js';
 import { inbox } from '../support/emulator.js';
 import { newEmail } from '../support/identities.js';
-
-async function askForCode(page, email) {
-  await page.getByLabel('E-mail address').fill(email);
-  await button(page, 'Send code').click();
-}
-
-async function enterCode(page, code) {
-  await page.getByLabel('Six-digit code').fill(code);
-  await button(page, 'Sign in').click();
-}
+import { askForCode, enterCode } from '../support/signIn.js';
 
 test('a wrong code is refused, and a new one pasted with spaces signs in', async ({ page }) => {
   const email = newEmail();

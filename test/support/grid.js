@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { button } from './browser.js';
 
 const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
@@ -5,6 +6,9 @@ const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 /** A cell of the grid, whatever it holds. */
 export const gridCell = (page, fieldName, year) =>
   page.getByTestId('grid').getByLabel(new RegExp(`^${escaped(fieldName)}, ${year},`));
+
+export const expectCell = (page, name, year, state) =>
+  expect(gridCell(page, name, year)).toHaveAttribute('aria-label', `${name}, ${year}, ${state}`);
 
 /** Types a crop into the open crop sheet and takes it. */
 export async function typeCrop(page, text) {
