@@ -50,12 +50,15 @@ const offsetFrom = (origin, [lon, lat]) => [
 
 export const metresBetween = (a, b) => Math.hypot(...offsetFrom(a, b));
 
+/** An edge stops a centimetre short of its ends, so that beyond a corner the facing one is nearer. */
 export function metresToEdge(position, from, to) {
-  const [x, y] = offsetFrom(from, position);
-  const [edgeX, edgeY] = offsetFrom(from, to);
-  const along = (x * edgeX + y * edgeY) / (edgeX ** 2 + edgeY ** 2) || 0;
-  const share = Math.min(1, Math.max(0, along));
-  return Math.hypot(x - edgeX * share, y - edgeY * share);
+  const [x, y] = offsetFrom(position, from);
+  const [toX, toY] = offsetFrom(position, to);
+  const [edgeX, edgeY] = [toX - x, toY - y];
+  const length = Math.max(0.02, Math.hypot(edgeX, edgeY));
+  const along = -(x * edgeX + y * edgeY) / length;
+  const share = Math.min(length - 0.01, Math.max(0.01, along)) / length;
+  return Math.hypot(x + edgeX * share, y + edgeY * share);
 }
 
 export const boundsMeet = (a, b) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];

@@ -6,11 +6,12 @@ import { areaHaOf } from './boundary.js';
 
 // A crop takes about this long to answer to fieldwork.
 const DAYS_TO_COMPARE = 10;
+const TWO_DECIMALS = new Intl.NumberFormat('en', { maximumFractionDigits: 2, useGrouping: false });
 
 export const daysBefore = (date, days) => dayjs(date).subtract(days, 'day').format('YYYY-MM-DD');
 
 /** A value as it is shown, so that a change agrees with the two figures beside it. */
-const asShown = (value) => Math.round(value * 100) / 100;
+const asShown = (value) => Number(TWO_DECIMALS.format(value));
 
 /** Cloud as a share in whole percent. A scene just over the limit never reads as at the limit. */
 export function cloudShare({ cloudPct }) {
