@@ -74,7 +74,7 @@ test('acceptance check 3: a saved field gets a date strip, greyed above 60% clou
   await expect(sceneCard(page)).toContainText('Cloud, shadow or snow hides');
   await button(page, 'Back').click();
   await expect(fieldCards(page)).toContainText(
-    `NDVI ${format.number(latest.meanNdvi, 2)}${format.date(latest.date)}`,
+    `NDVI${format.number(latest.meanNdvi, 2)}${format.dayMonth(latest.date)}`,
   );
 });
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { TOUCH, colours, radii } from '../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
+import { seeThrough } from './shapes.js';
 
 export const NAME_SIZE = { width: 104, height: 22 };
 
@@ -87,6 +88,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: 1,
     borderRadius: radii.pill,
-    backgroundColor: colours.scrim,
+    backgroundColor: seeThrough(colours.forest, 0.75),
   },
 });

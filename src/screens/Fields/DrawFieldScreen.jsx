@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Fill, Page, Row, Screen } from '../../components/index.js';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Button, Page, Screen } from '../../components/index.js';
 import { space } from '../../constants/theme.js';
 import { useServices } from '../../store/context.js';
 import { addFields } from '../../store/fields.js';
@@ -24,6 +24,8 @@ export function DrawFieldScreen({ navigation }) {
       hasDrawing: drawing.changed,
     },
   );
+  // Until they hold something, the inputs leave their room to the map.
+  const compact = useWindowDimensions().fontScale <= 1 && !form.dirty;
 
   return (
     <Screen
@@ -40,14 +42,14 @@ export function DrawFieldScreen({ navigation }) {
       <SketchMap drawing={drawing} />
       <SketchStatus drawing={drawing} />
       <Page style={styles.form} contentContainerStyle={styles.inputs}>
-        <Row style={styles.pair}>
-          <Fill>
+        <View style={compact ? styles.sideBySide : styles.stacked}>
+          <View style={compact && styles.name}>
             <NameInput form={form} />
-          </Fill>
-          <Fill style={styles.crop}>
+          </View>
+          <View style={compact && styles.crop}>
             <CropInput form={form} />
-          </Fill>
-        </Row>
+          </View>
+        </View>
         {!!form.values.crop && <SowingInput form={form} />}
       </Page>
     </Screen>
@@ -57,6 +59,8 @@ export function DrawFieldScreen({ navigation }) {
 const styles = StyleSheet.create({
   form: { flexGrow: 0 },
   inputs: { gap: space.md, paddingVertical: space.md },
-  pair: { alignItems: 'flex-start' },
-  crop: { flex: 1.3 },
+  stacked: { gap: space.md },
+  sideBySide: { flexDirection: 'row', gap: space.sm },
+  name: { flex: 1 },
+  crop: { flex: 1.6 },
 });

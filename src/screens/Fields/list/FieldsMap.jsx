@@ -69,7 +69,7 @@ export function FieldsMap({ fields, expanded, onExpand }) {
               onPress={() => onExpand(!expanded)}
             />
             <MapButton
-              icon="scan"
+              icon="home-outline"
               label={t('fields.map.showAll')}
               onPress={() => map.current.show(bounds)}
             />

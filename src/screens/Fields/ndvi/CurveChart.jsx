@@ -21,10 +21,7 @@ const Label = (props) => (
 export function CurveChart({ label, span: [from, to], points, events, date, onPick }) {
   const format = useFormat();
   const [width, onLayout] = useWidth(300);
-  const month = useMemo(
-    () => new Intl.DateTimeFormat(format.locale, { month: 'short', year: '2-digit' }),
-    [format],
-  );
+  const month = useMemo(() => new Intl.DateTimeFormat(format.locale, { month: 'long' }), [format]);
 
   const days = dayjs(to).diff(from, 'day');
   const xOf = (day) =>
