@@ -32,7 +32,8 @@ test('a new account imports a real farm, plans 2028 offline, and finds it all af
   await setOffline(page, true);
   await page.clock.setSystemTime('2027-02-10T10:00+01:00');
   await importFile(page, samplePath('farms/spen.geojson'));
-  await expect(page.getByTestId('grid')).toContainText(/38 fields\s+251\sha/);
+  // 251 ha on the ellipsoid; @turf/area measures on a sphere.
+  await expect(page.getByTestId('grid')).toContainText(/38 fields\s+250\sha/);
   expect(await recordsOf(page, 'seasons')).toHaveLength(306);
 
   await page.getByLabel('Find a field').fill('long');
