@@ -3,8 +3,8 @@
 
 const WINTER = 'winter|autumn|w|ozimá|ozimý|ozimé|ozim|oz|zimní|toamnă|зимна|зимен|зимно|есенна';
 const SPRING = 'spring|spr|jarní|jar|primăvară|пролетна|пролетен|пролетно';
-const WHEAT = 'wheat|pšenice|grâu|пшеница';
-const BARLEY = 'barley|ječmen|orz|orzoaică|ечемик';
+const WHEAT = 'wheat|pšenice|pš|grâu|пшеница';
+const BARLEY = 'barley|ječmen|ječ|orz|orzoaică|ечемик';
 const RAPE = 'rape|rapeseed|osr|řepka|rapiță|рапица';
 const MAIZE = 'maize|corn|kukuřice|porumb|царевица';
 const BEET = 'beet|beets|řepa|sfeclă|цвекло';
@@ -72,7 +72,7 @@ export const DECLARED_NAMES = {
     names: ['cabbages'],
     kinds: 'white|red|hlávkové|bílé|červené|albă|главесто',
   },
-  sunflower: inAnyForm(['sunflowers'], OIL, 'roční'),
+  sunflower: inAnyForm(['sunflowers', 'fl soarelui'], OIL, 'roční'),
   linseed: inAnyForm(['flax|flaxseed'], OIL, FIBRE),
   poppy: inAnyForm(['poppies']),
   hemp: inAnyForm([], OIL, FIBRE, 'industrial|technické'),

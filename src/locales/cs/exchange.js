@@ -104,6 +104,8 @@ export default {
     'crosses-itself': 'Hranice se kříží natolik, že ji nelze opravit',
     'too-small': 'Menší než {{least}}',
     'too-large': 'Větší než {{most}}',
+    'no-season': 'Nenačteno jako hlavní plodina roku sklizně',
+    'only-figures': 'Jen čísla, žádné plodiny',
   },
   export: {
     title: 'Export nebo tisk',
@@ -154,7 +156,7 @@ export default {
     'unknown-format':
       'Tento typ souboru nelze přečíst. Tabulku uložte jako XLSX nebo CSV, hranice jako GeoJSON, KML nebo KMZ.',
     'no-table':
-      'Tabulka plodin nebyla nalezena. Potřebuje záhlaví jako „Pole, 2025, 2026“ nebo „Pole, Rok, Plodina“.',
+      'Nenašla se tabulka plodin podle roku sklizně. Musí mít záhlaví jako „Pole, 2025, 2026“ nebo „Pole, Rok, Plodina“.',
     'no-boundaries': 'Soubor neobsahuje žádné hranice.',
     'farm-changed':
       'Vaše pole se právě změnila, proto se nic neimportovalo. Zkontrolujte náhled a zkuste to znovu.',

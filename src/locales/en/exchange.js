@@ -102,6 +102,8 @@ export default {
     'crosses-itself': 'Boundary crosses itself too much to be repaired',
     'too-small': 'Smaller than {{least}}',
     'too-large': 'Larger than {{most}}',
+    'no-season': 'Not read as the main crop of a harvest year',
+    'only-figures': 'Figures, but no crops',
   },
   export: {
     title: 'Export or print',
@@ -155,7 +157,7 @@ export default {
     'unknown-format':
       "This kind of file can't be read. Save a sheet as XLSX or CSV, and boundaries as GeoJSON, KML or KMZ.",
     'no-table':
-      'No table of crops was found. It needs a header such as “Field, 2025, 2026” or “Field, Year, Crop”.',
+      'No table of crops by harvest year was found. It needs a header such as “Field, 2025, 2026” or “Field, Year, Crop”.',
     'no-boundaries': 'This file holds no boundaries.',
     'farm-changed':
       'Your fields have just changed, so nothing was imported. Check the preview and try again.',

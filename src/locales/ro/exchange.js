@@ -103,6 +103,8 @@ export default {
     'crosses-itself': 'Conturul se intersectează prea mult pentru a fi reparat',
     'too-small': 'Mai mică de {{least}}',
     'too-large': 'Mai mare de {{most}}',
+    'no-season': 'Nu a fost citit drept cultura principală a unui an de recoltă',
+    'only-figures': 'Doar cifre, fără culturi',
   },
   export: {
     title: 'Export sau tipărire',
@@ -155,7 +157,7 @@ export default {
     'unknown-format':
       'Acest tip de fișier nu poate fi citit. Salvați tabelele ca XLSX sau CSV, iar contururile ca GeoJSON, KML sau KMZ.',
     'no-table':
-      'Nu s-a găsit un tabel cu culturi. Este nevoie de un antet ca „Parcelă, 2025, 2026” sau „Parcelă, An, Cultură”.',
+      'Nu s-a găsit niciun tabel de culturi pe ani de recoltă. Este nevoie de un antet precum „Parcelă, 2025, 2026” sau „Parcelă, An, Cultură”.',
     'no-boundaries': 'Fișierul nu conține contururi.',
     'farm-changed':
       'Parcelele tocmai s-au schimbat, deci nu s-a importat nimic. Verificați din nou și reîncercați.',

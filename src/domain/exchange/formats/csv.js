@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 import { codedError } from '../../codedError.js';
 import { sumBy } from '../../collect.js';
+import { findTables } from '../layouts/findTables.js';
 import { cellText } from '../tables/cells.js';
-import { findTables } from '../tables/findTables.js';
-import { sampleCrops } from '../tables/table.js';
+import { sampleCrops } from '../tables/samples.js';
 import { encodeText } from './text.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -11,7 +11,11 @@ const TRIAL_ROWS = 100;
 // A spreadsheet runs a cell that starts with one of these signs, unless an apostrophe comes first.
 const FORMULA = /^'*[=+\-@]/;
 
-const readCell = (cell) => cellText(cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell);
+function readCell(cell) {
+  if (cell[0] === "'" && FORMULA.test(cell)) return cellText(cell.slice(1));
+  // Papa keeps the quotes of a cell that has a space before them.
+  return cellText(cell[0] === ' ' ? cell.replace(/^ +"(.*)" *$/, '$1') : cell);
+}
 
 function parse(text, name, options) {
   const { data, errors } = Papa.parse(text, { newline: '\n', ...options });

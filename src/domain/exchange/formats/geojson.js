@@ -1,12 +1,18 @@
 import { codedError } from '../../codedError.js';
 import { orDamaged } from './damaged.js';
 
+const TEXT_OR_NAN = /"[^"\\]*(?:\\.[^"\\]*)*"?|NaN/g;
+
+/** Python writes an empty value as NaN, which is not JSON. */
+const withoutNaN = (text) =>
+  text.includes('NaN') ? text.replace(TEXT_OR_NAN, (it) => (it === 'NaN' ? 'null' : it)) : text;
+
 const isGeometry = (item) => Boolean(item?.coordinates ?? item?.geometries);
 const isFeature = (item) => item?.type === 'Feature' || Boolean(item?.geometry?.type);
 
 /** The features of a collection, of a bare list, or of a single feature or geometry. */
 export async function readGeoJson(text) {
-  const root = await orDamaged(() => JSON.parse(text));
+  const root = await orDamaged(() => JSON.parse(withoutNaN(text)));
   const features = [root]
     .flat()
     .flatMap((item) => item?.features ?? [item])

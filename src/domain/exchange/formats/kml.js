@@ -11,12 +11,31 @@ const USUAL_NAMESPACES = {
 };
 const ROOTS = ['kml', 'Document', 'Folder', 'Placemark'];
 const STYLING = /^(styleUrl|visibility|open|(stroke|fill|icon)(-.*)?|label-.*)$/;
+const PAIR_OF_CELLS = /<t[dh]\b[^<>]*>([^<]*)<\/t[dh]>\s*<td\b[^<>]*>([^<]*)<\/td>/gi;
+
+// Without a handler, faults that the parser recovers from go to the console.
+const parse = (text, type) =>
+  new DOMParser({ xmlns: USUAL_NAMESPACES, locator: false, onError() {} }).parseFromString(
+    text,
+    type,
+  );
+
+const unescaped = (html) =>
+  html.includes('&') ? parse(`<p>${html}</p>`, 'text/html').documentElement.textContent : html;
+
+/** ArcGIS puts a feature's columns in its description, as a table of names and values. */
+function columnsOf({ description, ...properties }) {
+  const text = String(description?.value ?? description ?? '');
+  const tabled = Array.from(text.matchAll(PAIR_OF_CELLS), (cells) => cells.slice(1).map(unescaped));
+  return Object.fromEntries([
+    ...Object.entries(properties).filter(([key]) => !STYLING.test(key)),
+    ...(tabled.length ? tabled.filter(([, value]) => value !== '<Null>') : [['description', text]]),
+  ]);
+}
 
 export async function readKml(text) {
-  // Without a handler, faults that the parser recovers from go to the console.
-  const parser = new DOMParser({ xmlns: USUAL_NAMESPACES, locator: false, onError() {} });
   const document = await orDamaged(() =>
-    parser.parseFromString(text.trim().replace(/(<\/?)kml:/g, '$1'), 'text/xml'),
+    parse(text.trim().replace(/(<\/?)kml:/g, '$1'), 'text/xml'),
   );
   if (!ROOTS.includes(document.documentElement.tagName)) throw codedError('unknown-format');
 
@@ -24,13 +43,9 @@ export async function readKml(text) {
   for (const list of Array.from(document.getElementsByTagName('coordinates')))
     list.textContent = list.textContent.replace(/\s?,\s+|\s,/g, ',');
 
-  const { features } = await orDamaged(() => kml(document));
-  return features
-    .filter(({ properties }) => !properties['@geometry-type'])
-    .map((feature) => ({
-      ...feature,
-      properties: Object.fromEntries(
-        Object.entries(feature.properties).filter(([key]) => !STYLING.test(key)),
-      ),
-    }));
+  return orDamaged(() =>
+    kml(document)
+      .features.filter(({ properties }) => !properties['@geometry-type'])
+      .map((feature) => ({ ...feature, properties: columnsOf(feature.properties) })),
+  );
 }

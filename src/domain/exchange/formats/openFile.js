@@ -40,5 +40,5 @@ export async function openFile(bytes, fileName) {
   const opening = isSheet ? '' : text.trimStart()[0];
   if (opening === '{' || isNamed('json', 'geojson')) return { features: await readGeoJson(text) };
   if (opening === '<' || isNamed('kml', 'kmz')) return { features: await readKml(text) };
-  return { sheets: [readCsv(text, fileName)] };
+  return { sheets: [readCsv(text, fileName.replace(/\.\w+$/, ''))] };
 }

@@ -26,14 +26,16 @@ function matchByName(entries, fields) {
   );
   const spokenFor = new Set(namedExactly);
 
-  return entries.map(({ name, sharedName }, i) => {
+  const candidates = entries.map(({ name, sharedName }, i) => {
     const key = looseKey(sharedName ?? name);
     const fitting = new Set([...(loose.get(key) ?? []), ...(families.get(key) ?? [])]);
-    const ids = [namedExactly[i], ...[...fitting].filter((field) => !spokenFor.has(field))]
+    return [namedExactly[i], ...[...fitting].filter((field) => !spokenFor.has(field))]
       .filter(Boolean)
       .map((field) => field.id);
-    return { fieldIds: ids.length === 1 && !sharedName ? ids : [], candidateIds: ids };
   });
+  const claims = groupBy(candidates.flat(), (id) => id);
+  const isSure = (ids) => ids.length === 1 && claims.get(ids[0]).length === 1;
+  return candidates.map((ids) => ({ fieldIds: isSure(ids) ? ids : [], candidateIds: ids }));
 }
 
 const outline = ({ id, name, boundary }) => ({

@@ -1,16 +1,26 @@
 import { cellText } from '../tables/cells.js';
-import { isYearHeading, seasonOf } from '../tables/headings.js';
-import { cropColumn, longTable, sampleColumn, seasonColumns, wideTable } from '../tables/table.js';
+import { cropColumn, seasonColumns, yearColumnOf } from '../tables/columns.js';
+import { cropRank, yearRank } from '../tables/headings.js';
+import { longTable, wideTable } from '../tables/table.js';
+import { withFullYears } from '../tables/years.js';
 
 const MOST_PROPERTIES = 2000;
 
 const isObject = (value) => typeof value === 'object' && value !== null;
 
+/** One of a list such as `[{ year: 2025, crop: … }]`, as the property "crop 2025". */
+function seasonProperty(season) {
+  const valueBy = (isIt) => season[Object.keys(season).find(isIt)];
+  return [`crop ${cellText(valueBy(yearRank))}`, valueBy((key) => cropRank(key) > 1)];
+}
+
 /** A feature's properties, with `crops: { 2025: … }` opened out to "crops 2025". */
 function propertiesOf({ id, properties }) {
   const own = Object.entries(isObject(properties) ? properties : {}).flatMap(([key, value]) =>
     isObject(value)
-      ? Object.entries(value).map(([part, inner]) => [`${key} ${part}`, inner])
+      ? Object.entries(value).map(([part, inner]) =>
+          isObject(inner) ? seasonProperty(inner) : [`${key} ${part}`, inner],
+        )
       : [[key, value]],
   );
   return id === undefined ? own : [['id', id], ...own];
@@ -28,13 +38,10 @@ export function featureTable(features) {
     return { cells, place: i + 1, geometry: feature.geometry };
   });
 
-  const titles = [...columns.keys()].map(cellText);
+  const titles = withFullYears([...columns.keys()].map(cellText));
   const seasons = seasonColumns(titles, rows);
-  const yearColumn = titles.findIndex(
-    (title, column) =>
-      isYearHeading(title) && sampleColumn(rows, column).some((text) => seasonOf(text)),
-  );
-  const crop = seasons.length ? -1 : cropColumn(titles, rows, yearColumn);
+  const yearColumn = yearColumnOf(titles, rows);
+  const crop = seasons.length || yearColumn < 0 ? -1 : cropColumn(titles, rows, yearColumn);
   return crop < 0
     ? wideTable(titles, rows, seasons)
     : longTable(titles, rows, { crop, yearColumn });

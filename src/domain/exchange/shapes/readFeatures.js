@@ -3,20 +3,13 @@ import { bbox } from '@turf/bbox';
 import { codedError } from '../../codedError.js';
 import { areaHaOf } from '../../fields/boundary.js';
 import { clipName, nameKey, withDistinctNames } from '../names.js';
-import { createCropReader, saysSomething } from '../tables/cells.js';
-import { NAME_RANK } from '../tables/headings.js';
-import { nameColumnsOf } from '../tables/nameColumns.js';
+import { createCropReader } from '../tables/cells.js';
+import { unreadColumns } from '../tables/columns.js';
+import { nameColumnsOf, nameIn } from '../tables/nameColumns.js';
 import { featureTable } from './featureTable.js';
 import { partsOf } from './parts.js';
 
 const groundKey = (boundary) => `${bbox(boundary)} ${areaHaOf(boundary).toFixed(4)}`;
-
-/** Gives a function from a feature's cells to its name, taken from a second column if need be. */
-function createNamer([first, ...others]) {
-  const spares = others.filter(({ rank }) => rank >= NAME_RANK.fieldCode);
-  return (cells) =>
-    cells[first?.column] || spares.map(({ column }) => cells[column]).find(saysSomething) || '';
-}
 
 /** Registers list a field once for each year, and a layer copied twice lists it twice. */
 function continues(known, { given, crops }) {
@@ -30,7 +23,6 @@ export async function readFeatures(features, { nameColumn, unnamed, onProgress }
   if (!features.length) throw codedError('no-boundaries');
   const table = featureTable(features);
   const nameColumns = nameColumnsOf(table, nameColumn);
-  const nameIn = createNamer(nameColumns);
   const readCrop = createCropReader();
   const byGround = new Map();
   const found = [];
@@ -47,7 +39,7 @@ export async function readFeatures(features, { nameColumn, unnamed, onProgress }
 
   for (const row of table.rows) {
     await onProgress((row.place - 1) / features.length);
-    const given = nameIn(row.cells);
+    const given = nameIn(row, nameColumns);
     const name = clipName(given || `${unnamed} ${row.place}`);
     const texts = table.cropsOf(row);
     const dated = texts.filter(([year]) => year).map(([year, text]) => [year, readCrop(text)]);
@@ -66,7 +58,7 @@ export async function readFeatures(features, { nameColumn, unnamed, onProgress }
   const fields = withDistinctNames(found);
   return {
     fields: fields.map(({ name, boundary, crops }) => ({ name, boundary, crops })),
-    skipped,
+    skipped: [...skipped, ...unreadColumns(table, nameColumns[0]?.column)],
     repaired: fields.filter((field) => field.repaired).map((field) => field.name),
     nameColumns,
   };

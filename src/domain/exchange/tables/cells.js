@@ -4,7 +4,7 @@ import { tidyText } from '../../text.js';
 
 const PLAIN_WORDS = /^[!-~]+( [!-~]+){0,8}$/;
 const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u2060\ufffe\uffff]/g;
-const PLACEHOLDER = /^'*([-–—_.?]+|#?n\/a|na|nan|null)$/i;
+const PLACEHOLDER = /^([-–—_.?]+|0|#?n\/a|na|nan|null|#(ref|value|name|div\/0)[!?])$/i;
 const QUANTITY = /^[-+]?\d[\d .,]*(%|ha|ac|t|t\/ha|ха|дка)?$/i;
 
 /** Any value of a cell or a property, as tidy text. */
@@ -22,10 +22,13 @@ export const clipText = (text, length) =>
 export const isQuantity = (text) => QUANTITY.test(text);
 
 /** False for an empty cell, and for what people and programs write in one. */
-export const saysSomething = (text) => !!text && (text[0] === "'" || !PLACEHOLDER.test(text));
+export const saysSomething = (text) => !!text && !PLACEHOLDER.test(text);
 
-/** Marks a crop that the user did call "?" or "n/a", so that it is read back. */
-export const cropCell = (text) => (PLACEHOLDER.test(text) ? `'${text}` : text);
+const looksLikeNoCrop = (text) =>
+  [PLACEHOLDER, QUANTITY].some((pattern) => pattern.test(text.replace(/^'+/, '')));
+
+/** Marks a crop that the user did call "?" or "12", so that it is read back. */
+export const cropCell = (text) => (looksLikeNoCrop(text) ? `'${text}` : text);
 
 /** Gives a function from a cell's text to its crop, which matches each distinct text once. */
 export function createCropReader() {
@@ -34,7 +37,7 @@ export function createCropReader() {
     if (!crops.has(text))
       crops.set(
         text,
-        PLACEHOLDER.test(text)
+        text[0] === "'" && looksLikeNoCrop(text)
           ? text.slice(1)
           : (matchCrop(text) ?? clipText(text, LIMITS.cropText)),
       );

@@ -1,4 +1,3 @@
-import { LIMITS } from '@fieldturn/contract';
 import { foldText } from '../../text.js';
 
 // The app's languages, then words from the exports of neighbouring countries' farm programs.
@@ -7,23 +6,34 @@ const WORDS = {
     pole pozemek pozemku hon honu blok bloku díl dílu dpb parcela parcely
     parcele parcelei tarla tarlaua solă solei câmp teren bloc
     поле полета полето нива нивата парцел парцела блок блока масив
-    schlag feld parcelle perceel działka fieldname fieldid fieldno schlagname`,
+    schlag feld parcelle perceel działka`,
+  farm: 'farm holding estate site farma podnik středisko fermă ферма стопанство',
   name: 'name names label title název jméno nume numele denumire denumirea име наименование nom naam nazwa nombre bezeichnung',
   number: 'id no nr number num code ref číslo kód număr cod номер код',
   crop: `crop crops cropping plodina plodiny cultură culturi culturii култура култури културата
-    culture cult kultur frucht fruchtart gewas uprawa cultivo cropname croptype`,
-  year: `year years yr y season seasons harvest rok roky sezóna sklizeň sklizně ročník
-    an anul ani sezon sezonul recoltă recoltei campania година години г сезон реколта
-    jahr erntejahr année campagne jaar`,
-  filler: `x of the main type plan planned actual hlavní hospodářský půdní půdního
-    de agricol principală на за стопанска основна план`,
-  aside: `previous prev last next pre cover catch yield variety area ha date notes note
-    předplodina meziplodina výnos odrůda výměra datum poznámka
-    premergătoare anterioară secundară soi suprafață producție data
-    предходна междинна добив сорт площ дата`,
+    culture cult kultur frucht fruchtart gewas uprawa cultivo`,
+  year: `year years yr y season seasons rok roky sezóna ročník
+    an anul ani sezon sezonul campania година години г сезон jahr année campagne jaar`,
+  harvest: `harvest harvested h sklizeň sklizně recoltă recoltei recoltare recoltării
+    реколта реколтата прибиране жътва erntejahr`,
+  sowing: `sown sowing drilled drilling planted planting autumn
+    setí výsevu podzim semănat semănatului toamnă сеитба засяване есен`,
+  plan: 'plan planned proposed návrh planificat propus план',
+  filler: `x of the main type actual hlavní hospodářský půdní půdního skutečnost
+    de agricol principală realizat на за стопанска основна отчет`,
+  relative: `previous prev last next pre preceding předplodina premergătoare anterioară
+    предходна предшественик`,
+  cover:
+    'cover catch manure meziplodina meziplodiny secundară acoperire междинна междинни покривна',
+  date: 'date datum data дата',
+  aside: `yield yields variety varieties area areas ha acres notes note comment comments
+    výnos výnosy odrůda odrůdy výměra poznámka poznámky soi soiuri suprafață producție observații
+    добив добиви сорт сортове площ дка бележки забележка`,
   total: `total totals subtotal sum celkem součet mezisoučet suma totalul общо всичко сума`,
 };
-const LONGEST_HEADING = 80;
+const BESIDE_THE_CROP = ['aside', 'date', 'cover', 'relative'];
+const SHORTEST_STEM = 4;
+export const LONGEST_HEADING = 80;
 
 const kindByWord = new Map(
   Object.entries(WORDS).flatMap(([kind, words]) =>
@@ -33,28 +43,55 @@ const kindByWord = new Map(
   ),
 );
 
-/** What each word of a heading is about: a key of WORDS, or `other`. */
-function kindsIn(heading) {
-  if (heading.length > LONGEST_HEADING) return ['other'];
-  const words = foldText(heading.replace(/([a-z])([A-Z][a-z])/g, '$1 $2')).match(/\p{L}+|\d+/gu);
-  const whole = kindByWord.get(words?.join(''));
-  return whole ? [whole] : (words ?? []).map((word) => kindByWord.get(word) ?? 'other');
+/** Programs run two words together, as in FIELDNAME. */
+function kindsOf(word) {
+  if (kindByWord.has(word)) return [kindByWord.get(word)];
+  for (let cut = SHORTEST_STEM; cut < word.length - 1; cut++) {
+    const kinds = [word.slice(0, cut), word.slice(cut)].map((part) => kindByWord.get(part));
+    if (kinds.every(Boolean)) return kinds;
+  }
+  return ['other'];
 }
 
-const onlyOf = (kinds, ...allowed) =>
-  kinds.every((kind) => kind === 'filler' || allowed.includes(kind));
+/** What each word of a heading is about: a key of WORDS, or `other`. */
+export function kindsIn(heading = '') {
+  if (heading.length > LONGEST_HEADING) return ['other'];
+  const words = foldText(heading.replace(/([a-z])([A-Z][a-z])/g, '$1 $2')).match(/\p{L}+|\d+/gu);
+  return words?.flatMap(kindsOf) ?? [];
+}
 
-export function isYearHeading(heading) {
+export const anyOf = (kinds, ...sought) => kinds.some((kind) => sought.includes(kind));
+export const onlyOf = (kinds, ...allowed) =>
+  kinds.every((kind) => kind === 'filler' || kind === 'plan' || allowed.includes(kind));
+
+/** Gives a test for headings with a word of one kind, and no others but its companions. */
+const about =
+  (kind, ...companions) =>
+  (heading) => {
+    const kinds = kindsIn(heading);
+    return kinds.includes(kind) && onlyOf(kinds, kind, ...companions);
+  };
+
+export const isCropHeading = about('crop', 'name');
+export const isFarmHeading = about('farm', 'name', 'number');
+export const isCoverHeading = about('cover', 'crop');
+export const isAsideHeading = about('aside', 'crop');
+export const isHarvestDateHeading = about('harvest', 'date');
+export const isTotalLabel = (text) => kindsIn(text).includes('total');
+
+/** How surely a column holds harvest years, from 0 to 2. */
+export function yearRank(heading) {
   const kinds = kindsIn(heading);
-  return kinds.includes('year') && onlyOf(kinds, 'year', 'crop', 'field');
+  if (!onlyOf(kinds, 'year', 'harvest', 'crop', 'field')) return 0;
+  return kinds.includes('harvest') ? 2 : Number(kinds.includes('year'));
 }
 
 /** How surely a column holds the season's crop, from 0 to 3. */
 export function cropRank(heading) {
   const kinds = kindsIn(heading);
-  if (!kinds.includes('crop') || kinds.includes('aside') || kinds.includes('field')) return 0;
-  if (onlyOf(kinds, 'crop', 'name')) return 3;
-  return kinds.includes('number') || kinds.includes('year') ? 1 : 2;
+  if (!kinds.includes('crop') || anyOf(kinds, 'field', ...BESIDE_THE_CROP)) return 0;
+  if (anyOf(kinds, 'number', 'year')) return 1;
+  return onlyOf(kinds, 'crop', 'name') && !kinds.includes('plan') ? 3 : 2;
 }
 
 export const NAME_RANK = {
@@ -72,37 +109,12 @@ export const NAME_RANK = {
 export function nameRank(heading) {
   const kinds = kindsIn(heading);
   const [field, name, number] = ['field', 'name', 'number'].map((kind) => kinds.includes(kind));
-  if (kinds.includes('crop') || kinds.includes('aside')) return NAME_RANK.none;
+  if (anyOf(kinds, 'crop', ...BESIDE_THE_CROP) || isFarmHeading(heading)) return NAME_RANK.none;
   if (!field && !name) return number ? NAME_RANK.code : NAME_RANK.none;
-  if (kinds.includes('other')) return field && name ? NAME_RANK.nameLike : NAME_RANK.fieldLike;
+  if (anyOf(kinds, 'other', 'sowing'))
+    return field && name ? NAME_RANK.nameLike : NAME_RANK.fieldLike;
   if (name) return field ? NAME_RANK.fieldName : NAME_RANK.name;
   return number ? NAME_RANK.fieldCode : NAME_RANK.field;
 }
 
 export const isNameHeading = (heading) => nameRank(heading) >= NAME_RANK.fieldCode;
-export const isTotalLabel = (text) => kindsIn(text).includes('total');
-
-const SEASON = /^(\D*)(\d{4}|\d\d(?=\/))(?: ?[-–—/_] ?(\d{4}|\d\d)|[.,]0+)?(\D*)$/;
-
-/** The one season that a text mentions, and what its other words are about. `2024/25` is 2025. */
-function mentionIn(text) {
-  const match = text.length <= LONGEST_HEADING && SEASON.exec(text);
-  if (!match) return null;
-  const [, before, first, second, after] = match;
-  const year = Number(first.padStart(4, '20')) + (second ? 1 : 0);
-  const isWhole = second ? String(year).endsWith(second) : first.length === 4;
-  if (!isWhole || year < LIMITS.firstYear || year > LIMITS.lastYear) return null;
-  return { year, kinds: before || after ? kindsIn(`${before} ${after}`) : [] };
-}
-
-/** The season of `2025`, `2024/25`, `Y2025` or `crop_2025`, but not of `Yield 2025`. */
-export function seasonOf(text = '') {
-  const mention = mentionIn(text);
-  return mention && onlyOf(mention.kinds, 'year', 'crop') ? mention.year : null;
-}
-
-/** The season of a text that may have words which the app does not know, such as `LU_2025`. */
-export function seasonMentioned(text) {
-  const mention = mentionIn(text);
-  return mention && !mention.kinds.includes('aside') ? mention.year : null;
-}
