@@ -18,7 +18,8 @@ export function historiesOf({ fields, seasons, preferences }) {
 
 /** The last known crop before the year, however long ago. */
 export function lastBefore(history, year) {
-  if (history.has(year - 1)) return history.get(year - 1);
+  const last = history.get(year - 1);
+  if (last) return last;
   let latest = -Infinity;
   for (const known of history.keys()) if (known < year && known > latest) latest = known;
   return history.get(latest);
@@ -36,8 +37,15 @@ export function yearOfRun(history, year, { species, stand, maxRun }) {
   return run <= maxRun || history.get(year - 1) ? run : 1;
 }
 
-/** The stand of the season before, if it has not yet run its course. */
+/** The stand that the field was last under, if it has not run its course by the year. */
 export function youngStand(history, year) {
-  const last = history.get(year - 1);
-  return last?.stand && yearOfRun(history, year, last) <= last.maxRun ? last : undefined;
+  const last = lastBefore(history, year);
+  const run = last?.stand ? yearOfRun(history, year, last) : 0;
+  return run > 1 && run <= last.maxRun ? last : undefined;
+}
+
+/** The crop that is still on the field in a year: one that stays in place, or a young stand. */
+export function carriedInto(history, year) {
+  const last = lastBefore(history, year);
+  return last?.stays ? last : youngStand(history, year);
 }

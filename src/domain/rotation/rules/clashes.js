@@ -87,6 +87,10 @@ export function clashesOf(history, year, profile) {
   return clashes;
 }
 
+/** For how many seasons after it a crop can make a difference to `clashesOf`. */
+export const reachOf = ({ idealBreak, maxRun, hostYears }) =>
+  Math.max(2, idealBreak, maxRun ?? 0, hostYears);
+
 export const isWarning = (finding) => finding.level === 'warning';
 
 /** The findings of one cell that it did not have before. */

@@ -14,6 +14,7 @@ const NO_RULES = {
   isCereal: false,
   isAutumnSown: false,
   risks: [],
+  hostYears: 0,
 };
 
 const CATALOGUE = new Map(
@@ -28,6 +29,12 @@ const CATALOGUE = new Map(
         idealBreak: facts.breakYears,
         isAutumnSown: AUTUMN_SOWN.has(crop),
         risks: DISEASES.filter(({ to }) => to.includes(species)),
+        hostYears: Math.max(
+          0,
+          ...DISEASES.filter(({ from }) => from.includes(species)).map(
+            ({ breakYears }) => breakYears,
+          ),
+        ),
         ...facts,
       },
     ]),
@@ -70,3 +77,5 @@ export const ruledOutOn = (fieldId, preferences) => entryOf(preferences?.ruledOu
 
 /** Whether the rules know the crop and it takes its turn with others. */
 export const isRotated = ({ species, stays }) => Boolean(species) && !stays;
+
+export const staysInPlace = (crop, preferences) => profileOf(crop, preferences).stays;

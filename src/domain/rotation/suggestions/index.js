@@ -1,7 +1,7 @@
 import { sumBy } from '../../collect.js';
 import { CROP_IDS } from '../../crops/index.js';
 import { findingsIfGrown } from '../check.js';
-import { historiesOf, lastBefore, youngStand } from '../history.js';
+import { carriedInto, historiesOf } from '../history.js';
 import { isWarning } from '../rules/clashes.js';
 import { GRADE, gradeOf } from '../rules/predecessors.js';
 import { profileOf, ruledOutOn } from '../rules/profile.js';
@@ -81,8 +81,7 @@ export function suggestCrops(farm, fieldId, year) {
   const history = histories.get(fieldId) ?? new Map();
   history.delete(year);
 
-  const last = lastBefore(history, year);
-  const carried = last?.stays ? last : youngStand(history, year);
+  const carried = carriedInto(history, year);
   const habits = habitsOf(histories, history, year);
   const short = shortfalls(farm, histories, fieldId, year);
   const cell = { history, year, habits, short, carried };

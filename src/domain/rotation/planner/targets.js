@@ -1,0 +1,87 @@
+import { groupBy, sumBy } from '../../collect.js';
+import { isRotated, profileOf } from '../rules/profile.js';
+import { leftOutOf, scopeOf } from './scope.js';
+
+const RECENT_SEASONS = 4;
+const FADE = 0.8;
+const SMALLEST_SHARE = 0.02;
+// A rotation that is sound across the region, for a farm whose own seasons don't make one.
+const STARTER_MIX = new Map([
+  ['winter-wheat', 0.32],
+  ['winter-rape', 0.2],
+  ['spring-barley', 0.18],
+  ['grain-maize', 0.18],
+  ['pea', 0.12],
+]);
+
+const totalOf = (areas) => sumBy([...areas.values()], (area) => area);
+const add = (areas, crop, area) => areas.set(crop, (areas.get(crop) ?? 0) + area);
+
+function scaled(areas, total) {
+  const factor = total / (totalOf(areas) || 1);
+  return new Map([...areas].map(([crop, area]) => [crop, area * factor]));
+}
+
+function recentMix({ plots, years }) {
+  const cells = plots
+    .flatMap(({ areaHa, history, carried }) =>
+      [...history]
+        .filter(([year]) => year <= years[0] && !carried.includes(year))
+        .map(([year, profile]) => ({ year, profile, areaHa })),
+    )
+    .filter(({ profile }) => isRotated(profile));
+  const seasons = [...groupBy(cells, (cell) => cell.year)].sort(([a], [b]) => b - a);
+  const areas = new Map();
+  seasons.slice(0, RECENT_SEASONS).forEach(([, grown], age) => {
+    for (const { profile, areaHa } of grown) add(areas, profile.crop, areaHa * FADE ** age);
+  });
+  return new Map([...scaled(areas, 1)].filter(([, share]) => share >= SMALLEST_SHARE));
+}
+
+/** The share of the land that these crops can fill for good without a warning. */
+function capacityOf(profiles) {
+  const species = [...groupBy(profiles, (profile) => profile.species).values()];
+  return sumBy(species, ([{ maxRun, breakYears, isCereal }]) =>
+    maxRun ? maxRun / (maxRun + Math.max(breakYears, Number(isCereal))) : 1,
+  );
+}
+
+function soundMix(scope, preferences) {
+  const recent = recentMix(scope);
+  const profiles = [...recent.keys()].map((crop) => profileOf(crop, preferences));
+  const own = Math.min(1, capacityOf(profiles));
+  const mix = scaled(recent, own);
+  const others = [...STARTER_MIX].filter(([crop]) =>
+    profiles.every(({ species }) => species !== profileOf(crop).species),
+  );
+  if (own < 1) for (const [crop, share] of scaled(new Map(others), 1 - own)) add(mix, crop, share);
+  return mix;
+}
+
+/** Targets that share each year's land out as the farm's recent seasons did. They add up to it. */
+export function usualTargets(scope, preferences) {
+  const mix = soundMix(scope, preferences);
+  return Object.fromEntries(
+    scope.land.map(({ year, openHa, filled }) => {
+      const kept = new Map([...filled].filter(([crop]) => profileOf(crop, preferences).species));
+      const wanted = scaled(mix, openHa + totalOf(kept));
+      const needs = [...wanted].map(([crop, ha]) => [
+        crop,
+        Math.max(0, ha - (kept.get(crop) ?? 0)),
+      ]);
+      const targets = scaled(new Map(needs), openHa);
+      for (const [crop, ha] of kept) add(targets, crop, ha);
+      return [year, Object.fromEntries([...targets].filter(([, ha]) => ha > 0))];
+    }),
+  );
+}
+
+/** What a plan starts from: the usual `targets`, each year's `land`, and the fields `leftOut`. */
+export function outlinePlan(farm, options) {
+  const scope = scopeOf(farm, options);
+  return {
+    targets: usualTargets(scope, farm.preferences),
+    land: scope.land,
+    leftOut: leftOutOf(scope.plots),
+  };
+}
