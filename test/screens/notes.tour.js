@@ -74,8 +74,11 @@ tour('notes', async ({ page, context, app }) => {
   await app.tap('common.back');
   await app.shoot('notes-list');
 
-  await changePhotos(page, { localUri: null });
+  await page.evaluate(() => delete window.fieldturn.services.mediaStore);
   await noteCards(page).first().click();
+  await page.getByText(app.t('notes.photosStayHere')).scrollIntoViewIfNeeded();
+  await app.shoot('notes-no-media-store');
+  await changePhotos(page, { localUri: null });
   await photo(2).click();
   await app.shoot('notes-photo-elsewhere');
   await app.tap('common.close');

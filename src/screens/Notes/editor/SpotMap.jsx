@@ -31,6 +31,7 @@ export function SpotMap({ fields, linked, position, ...map }) {
       bounds={bounds}
       polygons={outlines}
       markers={position ? [{ id: 'spot', position, label: t('notes.location') }] : []}
+      zoomButtons
       style={styles.map}
       {...map}
     />
