@@ -1,1 +1,74 @@
-export default {};
+export default {
+  use: 'Použít tento plán',
+  working: 'Plánuji…',
+  redo: 'Přepracovat stávající plány',
+  fields: 'Pole k naplánování',
+  all: 'Vše',
+  none: 'Nic',
+  done: 'Hotovo',
+  allPlanned:
+    'Tyto sezóny už jsou naplánované. Přepracujte stávající plány, nebo vyberte jiné sezóny či pole.',
+  nothingToFill: 'Není co vyplnit. Vyberte jiné sezóny nebo pole.',
+  cellsFilled_one: 'vyplněná buňka',
+  cellsFilled_few: 'vyplněné buňky',
+  cellsFilled_many: 'vyplněné buňky',
+  cellsFilled_other: 'vyplněných buněk',
+  newWarnings: 'nových varování',
+  onTarget: 'podle cílů',
+  areas: 'Cílové výměry',
+  eachSeason: 'Každá sezóna',
+  total: '{{total}} z {{land}}',
+  balance: {
+    even: 'Vše je rozděleno',
+    over: '{{area}} navíc',
+    under: 'Zbývá {{area}}',
+  },
+  fit: 'Dorovnat',
+  planned: 'V plánu: {{area}}',
+  notAnArea: 'Zadejte výměru, například {{example}}',
+  usualAreas: 'Obvyklé výměry',
+  leaveSpare: 'Zbytek nechat prázdný',
+  staysInPlace: 'Tato plodina zůstává na místě, a proto nemá cíl. Zadejte ji polím v tabulce.',
+  showAll: 'Zobrazit vše ({{total}})',
+  tapForWhy: 'Klepnutím zjistíte proč',
+  staysEmpty: 'Zůstane prázdná',
+  missed: {
+    title: 'Proč se plán liší od cílů',
+    'over-land': '{{years}}: součet cílů je o {{area}} větší než výměra půdy.',
+    'under-land':
+      '{{years}}: součet cílů je o {{area}} menší než výměra půdy, a tak plodiny dostanou víc, kde to jde.',
+    'no-room': '{{crop}} ({{years}}): bez varování je k dispozici jen {{area}}.',
+    'already-filled': '{{crop}} ({{years}}): vyplněné buňky a mladé porosty už zabírají {{area}}.',
+    contested:
+      '{{crop}} ({{years}}): chybí {{area}}, protože vhodná pole jsou potřeba pro jiné plodiny nebo sezóny.',
+    'takes-rest':
+      '{{crop}} ({{years}}): {{area}} navíc na půdě, kterou ostatní plodiny nemohou využít.',
+    'whole-fields': '{{crops}}: pole se nedělí a z celých polí cílová výměra nevychází.',
+  },
+  sound: {
+    title: 'Proč je plán v pořádku',
+    breaks: 'Každá nová plodina dodržuje odstup a žádná se neopakuje příliš dlouho.',
+    timing: 'Žádná nenásleduje po příliš pozdní nebo nevhodné předplodině.',
+    predecessors:
+      'Předplodiny: dobré {{good}}×, přijatelné {{acceptable}}×, méně vhodné {{poor}}×.',
+  },
+  untouched: {
+    title: 'Co zůstane beze změny',
+    'no-sound-crop':
+      'Buňky, kde by každá cílová plodina vyvolala varování: {{total}}. Vyplníte je přidáním plodiny.',
+    'no-targets': 'Buňky v sezóně bez cílových výměr: {{total}}.',
+    spare: 'Buňky, které nejsou pro cíle potřeba: {{total}}.',
+    stays: 'Pole, kde pokračuje trvalá kultura: {{total}}.',
+    'own-crop':
+      'Pole naposledy s vaší vlastní plodinou: {{total}}. Chcete-li je naplánovat, zaškrtněte je v seznamu polí.',
+  },
+  whyEmpty: {
+    'no-sound-crop': 'Každá cílová plodina by tu vyvolala varování',
+    'no-targets': 'Tato sezóna nemá cílové výměry',
+    spare: 'Toto pole není pro cíle potřeba',
+  },
+  errors: {
+    'bad-target':
+      'Jeden z uložených cílů není výměra. Zadejte ho znovu, nebo se vraťte k obvyklým výměrám.',
+  },
+};

@@ -1,1 +1,73 @@
-export default {};
+export default {
+  use: 'Folosește acest plan',
+  working: 'Se planifică…',
+  redo: 'Refă planurile existente',
+  fields: 'Parcele de planificat',
+  all: 'Toate',
+  none: 'Niciuna',
+  done: 'Gata',
+  allPlanned:
+    'Aceste sezoane sunt deja planificate. Refaceți planurile existente sau alegeți alte sezoane ori parcele.',
+  nothingToFill: 'Nu există celule goale de completat. Alegeți alte sezoane sau parcele.',
+  cellsFilled_one: 'celulă completată',
+  cellsFilled_few: 'celule completate',
+  cellsFilled_other: 'de celule completate',
+  newWarnings: 'avertismente noi',
+  onTarget: 'conform țintelor',
+  areas: 'Suprafețe țintă',
+  eachSeason: 'Fiecare sezon',
+  total: '{{total}} din {{land}}',
+  balance: {
+    even: 'Totul este repartizat',
+    over: '{{area}} în plus',
+    under: 'Rămân {{area}}',
+  },
+  fit: 'Ajustează',
+  planned: 'În plan: {{area}}',
+  notAnArea: 'Introduceți o suprafață, de exemplu {{example}}',
+  usualAreas: 'Suprafețe obișnuite',
+  leaveSpare: 'Lasă restul gol',
+  staysInPlace: 'Cultura rămâne pe loc, deci nu are țintă. Alegeți-o pentru parcelele ei în tabel.',
+  showAll: 'Arată tot ({{total}})',
+  tapForWhy: 'Atingeți pentru motive',
+  staysEmpty: 'Rămâne goală',
+  missed: {
+    title: 'De ce nu sunt atinse țintele',
+    'over-land': '{{years}}: țintele depășesc terenul cu {{area}}.',
+    'under-land':
+      '{{years}}: țintele sunt cu {{area}} sub suprafața terenului, deci culturile primesc mai mult unde se poate.',
+    'no-room': '{{crop}}: în {{years}}, doar {{area}} pot primi cultura fără avertisment.',
+    'already-filled':
+      '{{crop}}: celulele completate și culturile perene tinere ocupă deja {{area}} în {{years}}.',
+    contested:
+      '{{crop}}: lipsesc {{area}} în {{years}}, deoarece parcelele potrivite sunt necesare altor culturi sau sezoane.',
+    'takes-rest':
+      '{{crop}}: {{area}} în plus în {{years}}, pe teren pe care celelalte culturi nu îl pot folosi.',
+    'whole-fields': '{{crops}}: parcelele nu se împart, iar cele întregi nu însumează exact ținta.',
+  },
+  sound: {
+    title: 'De ce planul este bun',
+    breaks: 'Fiecare cultură nouă își respectă pauza și niciuna nu se repetă prea mulți ani.',
+    timing: 'Niciuna nu urmează după o premergătoare prea târzie sau contraindicată.',
+    predecessors: 'Premergătoare: bune – {{good}}, acceptabile – {{acceptable}}, slabe – {{poor}}.',
+  },
+  untouched: {
+    title: 'Ce rămâne neschimbat',
+    'no-sound-crop':
+      'Celule în care orice cultură țintă ar da un avertisment: {{total}}. Adăugați o cultură pentru a le completa.',
+    'no-targets': 'Celule dintr-un sezon fără suprafețe țintă: {{total}}.',
+    spare: 'Celule de care țintele nu au nevoie: {{total}}.',
+    stays: 'Parcele pe care continuă cultura permanentă: {{total}}.',
+    'own-crop':
+      'Parcele ocupate ultima dată de o cultură proprie: {{total}}. Bifați-le în lista parcelelor pentru a le planifica.',
+  },
+  whyEmpty: {
+    'no-sound-crop': 'Orice cultură țintă ar da aici un avertisment',
+    'no-targets': 'Acest sezon nu are suprafețe țintă',
+    spare: 'Țintele nu au nevoie de această parcelă',
+  },
+  errors: {
+    'bad-target':
+      'O țintă salvată nu este o suprafață. Introduceți-o din nou sau reveniți la suprafețele obișnuite.',
+  },
+};

@@ -1,1 +1,1 @@
-export {};
+export { PlannerScreen as Planner } from './PlannerScreen.jsx';

@@ -31,7 +31,7 @@ function missOf({ targetHa, fairHa, filledHa }, { year, landHa }, profile, { tak
 }
 
 /** A planned season in figures: each crop against its target, with the reason for a `miss`. */
-export function seasonTotals(season, { plots, profiles }) {
+export function seasonTotals(season, { plots, profiles, leaveSpare }) {
   const { year, slots } = season;
   const open = plots.filter((plot) => plot.open.includes(year));
   const crops = slots.map((slot, i) => {
@@ -46,7 +46,7 @@ export function seasonTotals(season, { plots, profiles }) {
   });
   return {
     year,
-    excessHa: excessOf(season),
+    excessHa: leaveSpare ? Math.max(0, excessOf(season)) : excessOf(season),
     crops: crops.filter((crop) => crop.targetHa || crop.plannedHa),
   };
 }

@@ -27,7 +27,7 @@ export function problemOf(farm, { targets, leaveSpare = false, ...options }) {
     const slots = crops.map((crop) => ({
       crop,
       targetHa: wanted[i].get(crop) ?? 0,
-      filledHa: (wanted[i].has(crop) && filled.get(crop)) || 0,
+      filledHa: filled.get(crop) ?? 0,
     }));
     const landHa = openHa + sumBy(slots, (slot) => slot.filledHa);
     const targetHa = sumBy(slots, (slot) => slot.targetHa);

@@ -71,7 +71,8 @@ export function usualTargets(scope, preferences) {
       ]);
       const targets = scaled(new Map(needs), openHa);
       for (const [crop, ha] of kept) add(targets, crop, ha);
-      return [year, Object.fromEntries([...targets].filter(([, ha]) => ha > 0))];
+      const largestFirst = [...targets].filter(([, ha]) => ha > 0).sort(([, a], [, b]) => b - a);
+      return [year, Object.fromEntries(largestFirst)];
     }),
   );
 }

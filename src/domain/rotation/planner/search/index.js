@@ -19,7 +19,7 @@ const GROUP = { fewest: 2, most: 4, noise: 0.5 };
 const NEAR_ENOUGH = { atFirst: 0.005, eachRound: 0.0007, atMost: 0.009 };
 const AGREEMENT = { rounds: 5, within: 0.001 };
 // Small farms are the hard ones: few ways of adding their fields up come near the targets.
-const ROUNDS = { most: 12, timesFields: 400 };
+const ROUNDS = { most: 10, timesFields: 400 };
 
 function someFields(draft) {
   const places = new Set();

@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Notice,
+  Screen,
+  showToast,
+  useAction,
+  useLeaveGuard,
+} from '../../components/index.js';
+import { cellsToWrite, previewRows } from '../../domain/planning/preview.js';
+import { useRotationEdits } from '../../store/rotation/edits.js';
+import { useFarm } from '../../store/rotation/farm.js';
+import { useGridRows } from '../../store/rotation/rows.js';
+import { useToday } from '../../store/today.js';
+import { errorText } from '../../utils/errorText.js';
+import { PlanFigures } from './preview/PlanFigures.jsx';
+import { PlanNotes } from './preview/PlanNotes.jsx';
+import { PreviewList } from './preview/PreviewList.jsx';
+import { ScopeChips } from './ScopeChips.jsx';
+import { TargetsCard } from './targets/TargetsCard.jsx';
+import { usePlan } from './usePlan.js';
+import { usePlanRequest } from './usePlanRequest.js';
+
+export function PlannerScreen({ navigation }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const farm = useFarm();
+  const gridRows = useGridRows();
+  const { setCells } = useRotationEdits();
+  const request = usePlanRequest(farm);
+  const { plan, error, years, working } = usePlan(farm, request.options);
+  const allowLeaving = useLeaveGuard(request.isEdited);
+
+  const { preferences } = farm;
+  const rows = useMemo(
+    () => (plan ? previewRows(gridRows, plan, { preferences, today }) : []),
+    [gridRows, plan, preferences, today],
+  );
+
+  const [apply, applying] = useAction(async () => {
+    const count = await setCells(cellsToWrite(plan), { preferences: request.targetsToSave });
+    allowLeaving();
+    navigation.goBack();
+    showToast(t('rotation.changed', { count }));
+  });
+
+  const isIdle = !!plan && !rows.length;
+  return (
+    <Screen
+      title={t('rotation.planForMe')}
+      footer={
+        <Button
+          icon="checkmark-circle"
+          label={working && !applying ? t('planner.working') : t('planner.use')}
+          busy={working || applying}
+          disabled={!plan?.seasons.length}
+          onPress={apply}
+        />
+      }
+    >
+      <PreviewList rows={rows} years={years} empty={plan?.empty}>
+        <ScopeChips request={request} />
+        {error ? (
+          <Notice tone="fault" text={errorText(error, 'planner')} />
+        ) : isIdle ? (
+          <Notice text={request.hasPlans ? t('planner.allPlanned') : t('planner.nothingToFill')} />
+        ) : (
+          <PlanFigures plan={plan} rows={rows} />
+        )}
+        {request.outline.land.some(({ openHa }) => openHa > 0) && (
+          <TargetsCard request={request} totals={plan?.totals} />
+        )}
+        {!!plan && <PlanNotes plan={plan} rows={rows} />}
+      </PreviewList>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useMemo, useState } from 'react';
+import { meanAreas, targetsFrom } from '../../domain/planning/areas.js';
+import { yearsToPlan } from '../../domain/planning/years.js';
+import { outlinePlan } from '../../domain/rotation/index.js';
+import { isPlanned } from '../../domain/seasons/index.js';
+import { useToday } from '../../store/today.js';
+
+/** What the user has `chosen`, and the planner's `options` that follow from it. */
+export function usePlanRequest(farm) {
+  const today = useToday();
+  const [initial] = useState(() => ({
+    years: yearsToPlan(farm, today),
+    include: {},
+    redo: false,
+    leaveSpare: false,
+    ownTargets: farm.preferences.targets,
+  }));
+  const [chosen, setChosen] = useState(initial);
+  const { years, include, redo, leaveSpare, ownTargets } = chosen;
+
+  const plans = useMemo(
+    () => farm.seasons.filter((season) => years.includes(season.year) && isPlanned(season, today)),
+    [farm, years, today],
+  );
+  const scope = useMemo(
+    () => ({ years, include, redo: redo ? plans : [] }),
+    [years, include, redo, plans],
+  );
+  const outline = useMemo(() => outlinePlan(farm, scope), [farm, scope]);
+  const targets = useMemo(() => targetsFrom(ownTargets, outline), [ownTargets, outline]);
+  const hasSpare = outline.land.some((land) => meanAreas(targets, [land]).excessHa < 0);
+  const options = useMemo(
+    () => ({ ...scope, targets, leaveSpare: leaveSpare && hasSpare }),
+    [scope, targets, leaveSpare, hasSpare],
+  );
+
+  // The usual areas of a few fields are no targets for the whole farm.
+  const isWholeFarm = !Object.values(include).includes(false);
+  return {
+    chosen,
+    choose: (changes) => setChosen((current) => ({ ...current, ...changes })),
+    outline,
+    options,
+    hasSpare,
+    hasPlans: plans.length > 0,
+    isEdited: ownTargets !== initial.ownTargets || include !== initial.include,
+    targetsToSave: years
+      .filter((year) => isWholeFarm || ownTargets[year])
+      .map((year) => ({ kind: 'targets', key: year, value: targets[year] })),
+  };
+}
