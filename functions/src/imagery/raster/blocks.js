@@ -3,11 +3,15 @@ import { LRUCache } from 'lru-cache';
 // Room for two rows of blocks across 250 km, the order in which fields are worked through.
 const CACHE_BYTES = 256 * 2 ** 20;
 
+function copyRow(source, from, target, to, length) {
+  for (let i = 0; i < length; i++) target[to + i] = source[from + i];
+}
+
 /** Reads windows of COGs, fetching and decoding each block once for all the fields in it. */
 export function createBlockReader() {
   const cache = new LRUCache({ maxSize: CACHE_BYTES });
 
-  function pixelsOf(cog, x, y) {
+  function blockOf(cog, x, y) {
     const key = `${x}/${y}/${cog.url}`;
     const size = cog.blockWidth * cog.blockHeight * 2;
     if (!cache.has(key)) cache.set(key, cog.readBlock(x, y), { size });
@@ -23,20 +27,21 @@ export function createBlockReader() {
     const bottom = Math.min(top + grid.height, cog.height);
     const window = new Uint16Array(grid.width * grid.height);
 
-    function copy(pixels, x, y) {
+    function copy(block, x, y) {
       const length = Math.min(blockWidth - (x % blockWidth), right - x);
       const rows = Math.min(blockHeight - (y % blockHeight), bottom - y);
+      const pixels = block(y % blockHeight, (y % blockHeight) + rows);
       let from = (y % blockHeight) * blockWidth + (x % blockWidth);
       let to = (y - top) * grid.width + x - left;
       for (let row = 0; row < rows; row++, from += blockWidth, to += grid.width)
-        for (let i = 0; i < length; i++) window[to + i] = Math.max(pixels[from + i], 0);
+        copyRow(pixels, from, window, to, length);
     }
 
     const copies = [];
     for (let y = Math.max(top, 0); y < bottom; y += blockHeight - (y % blockHeight))
       for (let x = Math.max(left, 0); x < right; x += blockWidth - (x % blockWidth)) {
-        const block = pixelsOf(cog, Math.floor(x / blockWidth), Math.floor(y / blockHeight));
-        copies.push(block.then((pixels) => copy(pixels, x, y)));
+        const decoded = blockOf(cog, Math.floor(x / blockWidth), Math.floor(y / blockHeight));
+        copies.push(decoded.then((block) => copy(block, x, y)));
       }
     await Promise.all(copies);
     return window;

@@ -4,6 +4,8 @@ import proj4 from 'proj4';
 export const LON_LAT = 4326;
 export const WEB_MERCATOR = 3857;
 
+export const isUtm = (epsg) => /^32[67]\d\d$/.test(epsg);
+
 const converters = new Map();
 
 /** A function from points of one EPSG system to points of another. */

@@ -52,8 +52,11 @@ export function warp(plan, source, sourceWidth, target) {
     const end = plan[p + 1];
     const stepX = plan[p + 4];
     const stepY = plan[p + 5];
-    for (let i = plan[p], x = plan[p + 2], y = plan[p + 3]; i < end; i++, x += stepX, y += stepY)
-      target[i] = source[(y >> 16) * sourceWidth + (x >> 16)];
+    for (let i = plan[p], x = plan[p + 2], y = plan[p + 3]; i < end; i++) {
+      target[i] = source[(Math.imul(y >> 16, sourceWidth) + (x >> 16)) | 0];
+      x = (x + stepX) | 0;
+      y = (y + stepY) | 0;
+    }
   }
   return target;
 }

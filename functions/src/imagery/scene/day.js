@@ -1,7 +1,6 @@
 import { contains, overlaps } from '../boxes.js';
 import { createBlockReader } from '../raster/blocks.js';
 import { openCog } from '../raster/cog.js';
-import { latticeOf } from '../raster/grid.js';
 import { remember } from '../remember.js';
 import { confirmedOffset, surroundingsOf } from './offset.js';
 import { addBands, createReading } from './reading.js';
@@ -23,9 +22,7 @@ export function openDay({ http, items, onProblem }) {
 
   async function openBand(item, band) {
     if (!item.urls[band]) throw new Error(`The item has no GeoTIFF for its ${band} band`);
-    const cog = await openCog(http, item.urls[band]);
-    const image = { ...cog, epsg: cog.epsg ?? item.epsg };
-    return { ...image, lattice: latticeOf(image) };
+    return openCog(http, item.urls[band], item.epsg);
   }
 
   const bandsOf = remember((item) =>
@@ -38,12 +35,13 @@ export function openDay({ http, items, onProblem }) {
   );
 
   async function addItem(item, field, earlier) {
-    const bands = await bandsOf(item);
-    const [image] = bands;
+    const [image, nirImage, classImage] = await bandsOf(item);
     const footprint = earlier?.footprint ?? field.footprintOn(image);
-    const [red, nir, classes] = await Promise.all(
-      bands.map((band) => footprint.sample(band, read)),
-    );
+    const [red, nir, classes] = await Promise.all([
+      footprint.sample(image, read),
+      footprint.sample(nirImage, read),
+      footprint.sample(classImage, read, Uint8Array),
+    ]);
     const offset = item.offset.isDoubtful
       ? await offsetAt({
           offset: item.offset,

@@ -47,10 +47,12 @@ export function createFootprint({ rings, bounds }, image) {
     paint: createPainter({ rings, bounds, grid, spans }),
 
     /** A band's values at the field's pixels. */
-    async sample(band, read) {
+    sample(band, read, ArrayType = Uint16Array) {
       if (band.lattice === image.lattice) return read(band, grid);
       const { window, plan } = resamplingFor(band);
-      return warp(plan, await read(band, window), window.width, new Uint16Array(width * height));
+      return read(band, window).then((values) =>
+        warp(plan, values, window.width, new ArrayType(width * height)),
+      );
     },
   };
 }

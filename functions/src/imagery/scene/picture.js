@@ -1,5 +1,6 @@
 import { HIDDEN_PIXEL_COLOUR, ndviColour } from '@fieldturn/contract';
 import { LON_LAT, WEB_MERCATOR, reprojector, toPixel } from '../raster/grid.js';
+import { scratch } from '../raster/scratch.js';
 import { spansInside } from '../raster/spans.js';
 import { approximate, planWarp, warp } from '../raster/warp.js';
 import { paletteEncoder } from './png.js';
@@ -12,6 +13,8 @@ const FIRST_SHADE = 2;
 const SHADE_STEPS = 50;
 const shades = Array.from({ length: SHADE_STEPS + 1 }, (_, i) => ndviColour(i / SHADE_STEPS));
 const encode = paletteEncoder(['#000000', HIDDEN_PIXEL_COLOUR, ...shades]);
+const borrowColours = scratch(Uint16Array);
+const borrowRows = scratch(Uint8Array);
 
 /**
  * Pairs of a pixel just outside the field and a neighbour inside. The boundary cuts through such
@@ -32,7 +35,7 @@ function rimOf({ width, height }, spans) {
 }
 
 function shade(ndvi, spans, rim) {
-  const colours = new Uint8Array(ndvi.length);
+  const colours = borrowColours(ndvi.length);
   for (let s = 0; s < spans.length; s += 2)
     for (let i = spans[s]; i < spans[s + 1]; i++)
       colours[i] = Number.isNaN(ndvi[i])
@@ -66,7 +69,7 @@ export function createPainter({ rings, bounds, grid, spans }) {
   const rim = rimOf(grid, spans);
 
   return (ndvi) => {
-    const rows = warp(plan, shade(ndvi, spans, rim), grid.width, new Uint8Array(stride * height));
+    const rows = warp(plan, shade(ndvi, spans, rim), grid.width, borrowRows(stride * height));
     return encode(rows, width, height);
   };
 }

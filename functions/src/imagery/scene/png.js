@@ -3,6 +3,8 @@ import { constants, crc32, deflateSync } from 'node:zlib';
 
 const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 const EIGHT_BIT_PALETTE = [8, 3];
+// Most tiles fit one such chunk, which Node takes from a pool instead of allocating it.
+const PACKING = { level: constants.Z_BEST_SPEED, chunkSize: 4000 };
 
 function chunk(type, data) {
   const bytes = Buffer.allocUnsafe(data.length + 12);
@@ -26,7 +28,7 @@ export function paletteEncoder(colours) {
     header.writeUInt32BE(width);
     header.writeUInt32BE(height, 4);
     header.set(EIGHT_BIT_PALETTE, 8);
-    const pixels = chunk('IDAT', deflateSync(rows, { level: constants.Z_BEST_SPEED }));
+    const pixels = chunk('IDAT', deflateSync(rows, PACKING));
     return Buffer.concat([SIGNATURE, chunk('IHDR', header), palette, transparency, pixels, end]);
   };
 }

@@ -1,5 +1,10 @@
+import { scratch } from '../raster/scratch.js';
+
 const DROP_BELOW_MEAN = 0.15;
 const MIN_ZONE_M2 = 500;
+
+const borrowLabels = scratch(Int32Array);
+const borrowMarks = scratch(Uint8Array);
 
 const rounded = (degrees) => Math.round(degrees * 1e6) / 1e6;
 
@@ -50,8 +55,8 @@ function traceRing(start, { width, labels, traced }) {
 
 /** A scene's problem zones and their area. `ndvi` is NaN wherever a pixel is not seen. */
 export function findZones(ndvi, mean, { grid: { width, size }, spans, toLonLat }) {
-  const labels = new Int32Array(ndvi.length);
-  const traced = new Uint8Array(ndvi.length);
+  const labels = borrowLabels(ndvi.length);
+  const traced = borrowMarks(ndvi.length);
   const zones = findPatches({ ndvi, spans, width, limit: mean - DROP_BELOW_MEAN, labels }).filter(
     (patch) => patch.length * size ** 2 >= MIN_ZONE_M2,
   );

@@ -1,17 +1,31 @@
 // As Earth Search, Planetary Computer and Copernicus Data Space name them.
-const ASSET_NAMES = {
-  red: ['red', 'B04', 'B04_10m'],
-  nir: ['nir', 'B08', 'B08_10m'],
-  classes: ['scl', 'SCL', 'SCL_20m'],
+const BAND_NAMES = {
+  red: /^(red|B0?4)(_10m)?$/i,
+  nir: /^(nir|B0?8)(_10m)?$/i,
+  classes: /^SCL(_20m)?$/i,
 };
 
 const WHOLE_WORLD = [-180, -90, 180, 90];
+const FULL_REFLECTANCE = 10000;
 
 // ESA adds this to every pixel from this processing baseline on, which began on this date.
 const ESA_OFFSET = { value: 1000, baseline: 4, since: '2022-01-25' };
 
+const isJpeg2000 = (asset) => /jp2/.test(asset.type);
+
+/** The asset of a band, by its key or by its one band's name. A GeoTIFF comes before JPEG 2000. */
+function findAsset(assets, name) {
+  const found = Object.entries(assets ?? {}).flatMap(([key, asset]) => {
+    const bands = asset['eo:bands'] ?? asset.bands;
+    return name.test(key) || (bands?.length === 1 && name.test(bands[0].name)) ? asset : [];
+  });
+  return found.find((asset) => !isJpeg2000(asset)) ?? found[0];
+}
+
 function baselineOf({ id, properties }) {
-  const stated = properties['s2:processing_baseline'] ?? properties['processing:version'];
+  // Copernicus puts the baseline where other catalogues put the version of their own software.
+  const version = String(properties['processing:version']).match(/^\d\d\.\d\d$/)?.[0];
+  const stated = properties['s2:processing_baseline'] ?? version;
   const named = `${id} ${properties['s2:product_uri']}`.match(/_N(\d{4})_/)?.[1];
   return parseFloat(stated) || named / 100 || null;
 }
@@ -19,8 +33,9 @@ function baselineOf({ id, properties }) {
 function declaredOffset(asset) {
   const band = { ...asset, ...asset?.bands?.[0], ...asset?.['raster:bands']?.[0] };
   const offset = band.offset ?? band['raster:offset'];
-  const scale = band.scale ?? band['raster:scale'] ?? 0.0001;
-  return Number.isFinite(offset) ? Math.round(Math.abs(offset / scale)) : null;
+  if (!Number.isFinite(offset)) return null;
+  // It is given as reflectance (-0.1) or in pixel values (-1000).
+  return Math.round(Math.abs(offset) * (Math.abs(offset) < 1 ? FULL_REFLECTANCE : 1));
 }
 
 /** What to subtract from the bands. `isDoubtful` means that only the pixels can tell. */
@@ -44,11 +59,11 @@ export function readItem(feature, pageUrl) {
     .toISOString()
     .slice(0, 10);
   const base = new URL(links?.find((link) => link.rel === 'self')?.href ?? '', pageUrl);
-  const assetOf = (band) => ASSET_NAMES[band].map((name) => assets?.[name]).find(Boolean);
+  const assetOf = (band) => findAsset(assets, BAND_NAMES[band]);
 
   function urlOf(band) {
-    const { href, type = '' } = assetOf(band) ?? {};
-    const url = href && !type.includes('jp2') && new URL(href, base).href;
+    const asset = assetOf(band);
+    const url = asset?.href && !isJpeg2000(asset) && new URL(asset.href, base).href;
     return /^https?:/.test(url) ? url : null;
   }
 

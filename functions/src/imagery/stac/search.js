@@ -14,7 +14,7 @@ function nextRequest(page, { url, data }) {
 /** Calls `onItem(feature, pageUrl)` for every item over a box. Both dates are included. */
 export async function searchCatalog(http, { catalogUrl, collection, bbox, from, to }, onItem) {
   const url = new URL(catalogUrl);
-  url.pathname = url.pathname.replace(/\/?$/, '/search');
+  url.pathname = url.pathname.replace(/(\/search)?\/?$/, '/search');
   const datetime = `${from}T00:00:00Z/${to}T23:59:59Z`;
   const query = { collections: [collection], bbox, datetime, limit: PAGE_SIZE };
 
