@@ -7,6 +7,12 @@ export const SCENE_BATCH = { fields: 25, tiles: 200 };
 export const isUsableScene = (scene) =>
   scene.cloudPct <= MAX_USABLE_CLOUD_PCT && Number.isFinite(scene.meanNdvi);
 
+/** A list with scenes added, each in place of any of its date, newest first. */
+export function withScenes(scenes, added) {
+  const byDate = new Map([...scenes, ...added].map((scene) => [scene.date, scene]));
+  return [...byDate.values()].sort((a, b) => (a.date < b.date ? 1 : -1));
+}
+
 export const NDVI_BANDS = [
   { id: 'bare', from: -1, to: 0.2 },
   { id: 'moderate', from: 0.2, to: 0.5 },

@@ -16,7 +16,6 @@ import { openWorkspace } from '../../src/store/workspace.js';
 import { adminDb, post, signedInClient } from '../support/emulator.js';
 import { memoryFiles, memoryStorage } from '../support/memoryDevice.js';
 
-const daysAgo = (days) => dayjs().subtract(days, 'day').format('YYYY-MM-DD');
 const eventually = (read) => expect.poll(read, { timeout: 240000 });
 const tokenOf = ({ uid }) =>
   getApps()
@@ -30,9 +29,14 @@ test('a field’s scenes follow it from saving to deleting', async (t) => {
   const workspace = await openWorkspace({ ...services, storage: memoryStorage(), files }, user);
   t.after(workspace.close);
   const { records, sync, sceneCache } = workspace;
-  const [first, second] = generateFarm({ today: daysAgo(0) }).fields;
+  const [first, second] = generateFarm({ today: dayjs().format('YYYY-MM-DD') }).fields;
   const id = randomUUID();
   const scenes = () => sceneListOf(records.getState(), id).scenes;
+  // Counted from the newest sample, which is three days old, so that midnight changes nothing.
+  const daysAgo = (days) =>
+    dayjs(scenes()[0].date)
+      .add(3 - days, 'day')
+      .format('YYYY-MM-DD');
   const sceneAged = (days) => scenes().find((scene) => scene.date === daysAgo(days));
   const stored = async (name) => (await adminDb.collection(`users/${user.uid}/${name}`).get()).docs;
 
@@ -95,11 +99,11 @@ test('a field’s scenes follow it from saving to deleting', async (t) => {
     await syncUntilReady();
     assert.notEqual(sceneAged(30).tileKey, before.tileKey);
     assert.equal(await workspace.files.read(before.localTilePath), null);
-    const { boundaryKey } = imageryOf(records.getState(), id);
+    const [list] = await stored('sceneLists');
     for (const name of ['scenes', 'sceneTiles'])
       assert.deepEqual(
-        (await stored(name)).map((each) => each.get('boundaryKey')),
-        scenes().map(() => boundaryKey),
+        (await stored(name)).map((each) => each.get('startedAt')),
+        scenes().map(() => list.get('startedAt')),
       );
   });
 

@@ -33,7 +33,10 @@ const fieldIdSchema = string()
   .required()
   .matches(/^[\w-]{1,64}$/);
 const batchOf = (schema, limit) => array(schema).required().min(1).max(limit);
-const fieldIdsSchema = batchOf(fieldIdSchema, SCENE_BATCH.fields);
+const listsSchema = object({
+  fieldIds: batchOf(fieldIdSchema, SCENE_BATCH.fields),
+  revisions: array(string().nullable()).max(SCENE_BATCH.fields),
+});
 const scenesSchema = batchOf(
   object({
     fieldId: fieldIdSchema,
@@ -96,7 +99,7 @@ export const retryScenes = onCall(async (request) => {
 
 export const listScenes = onCall(async (request) => {
   const uid = await activeUid(request);
-  return { fields: await readLists(uid, checked(fieldIdsSchema, request.data?.fieldIds)) };
+  return { fields: await readLists(uid, checked(listsSchema, request.data)) };
 });
 
 export const getSceneTiles = onCall({ memory: '1GiB', concurrency: 20 }, async (request) => {

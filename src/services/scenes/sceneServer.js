@@ -2,8 +2,9 @@ const TILES_TIMEOUT_MS = 60000;
 
 /** The scene functions of the server. */
 export const sceneServer = (callFunction) => ({
-  /** `{ imagery, scenes }` for each of these fields that the server knows. */
-  list: async (fieldIds) => (await callFunction('listScenes', { fieldIds })).fields,
+  /** For each of these fields that the server knows, the scenes that are newer than its revision. */
+  list: async (fieldIds, revisions) =>
+    (await callFunction('listScenes', { fieldIds, revisions })).fields,
 
   /** Tiles for as many of the first scenes as fit in one reply, with null for one that is gone. */
   async tiles(wanted) {

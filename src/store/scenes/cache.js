@@ -8,6 +8,16 @@ import { createShelf } from './shelf.js';
 // Whatever fails is still marked as missing, so the next sync tries it again.
 const leaveForNextSync = () => {};
 
+// A phone writes files synchronously, so a whole batch in one go would freeze the screen.
+const TILES_AT_A_STRETCH = 10;
+const letTouchesThrough = () => new Promise((resolve) => setTimeout(resolve));
+
+/** The user's edits wait for the same disk, so a large farm is worked through in small steps. */
+async function inBatches(fieldIds, work) {
+  for (let i = 0; i < fieldIds.length; i += SCENE_BATCH.fields)
+    await work(fieldIds.slice(i, i + SCENE_BATCH.fields));
+}
+
 /** Keeps every field's list of scenes, and the last six months of tiles, on the device. */
 export function createSceneCache({ services, records, files, now = Date.now }) {
   const shelf = createShelf({ records, files });
@@ -30,8 +40,8 @@ export function createSceneCache({ services, records, files, now = Date.now }) {
   );
 
   async function fetchLists(fieldIds) {
-    const answers = await server.list(fieldIds);
     await records.load('scenes', fieldIds);
+    const answers = await server.list(fieldIds, fieldIds.map(shelf.revisionOf));
     await shelf.storeListings(answers, firstDay());
   }
 
@@ -41,9 +51,11 @@ export function createSceneCache({ services, records, files, now = Date.now }) {
     if (!wanted.length) return false;
     const saved = [];
     try {
-      for (const [i, tile] of (await server.tiles(wanted)).entries())
+      for (const [i, tile] of (await server.tiles(wanted)).entries()) {
+        if (i % TILES_AT_A_STRETCH === 0) await letTouchesThrough();
         if (!stopped && tile?.tileKey === wanted[i].tileKey)
           saved.push({ ...wanted[i], localTilePath: await shelf.disk.save(wanted[i], tile) });
+      }
     } finally {
       if (saved.length) await shelf.setTilePaths(saved, firstDay());
     }
@@ -57,10 +69,8 @@ export function createSceneCache({ services, records, files, now = Date.now }) {
   }
 
   async function catchUp() {
-    await inTurn(shelf.purgeOutdated);
-    await inTurn(shelf.purgeBefore, firstDay());
-    const behind = shelf.fieldsBehind();
-    while (behind.length) await update(behind.splice(0, SCENE_BATCH.fields));
+    await inBatches(shelf.fieldsToPurge(firstDay()), (ids) => inTurn(shelf.purge, ids, firstDay()));
+    await inBatches(await inTurn(shelf.fieldsBehind), update);
   }
 
   const onePassAtATime = pLimit(1);
@@ -83,7 +93,10 @@ export function createSceneCache({ services, records, files, now = Date.now }) {
       inTurn(shelf.setTilePaths, [{ fieldId, date }], firstDay()).catch(leaveForNextSync);
     }
     const [tile] = await server.tiles([{ fieldId, date }]);
-    if (tile?.tileKey !== tileKey) throw codedError('scene-gone');
+    if (tile?.tileKey !== tileKey) {
+      refresh(fieldId);
+      throw codedError('scene-gone');
+    }
     return {
       uri: `data:image/png;base64,${tile.png}`,
       problemZones: JSON.parse(tile.problemZones),

@@ -1,3 +1,4 @@
+import { withScenes } from '@fieldturn/contract';
 import { groupBy } from '../../domain/collect.js';
 import { sceneFiles } from '../../services/scenes/sceneFiles.js';
 import { ifCurrent } from './selectors.js';
@@ -5,6 +6,13 @@ import { ifCurrent } from './selectors.js';
 const LEDGER = 'scenes-ledger';
 
 const nameOf = (scene) => `${scene.date}/${scene.tileKey}`;
+const idsOf = (entries) => entries.map((entry) => entry.fieldId);
+
+/** A field's list with the server's answer worked in, newest first. */
+function updatedList(list, { imagery: { id, boundaryKey, revision }, bounds, scenes, keepFrom }) {
+  const kept = keepFrom ? list.scenes.filter((scene) => scene.date >= keepFrom) : [];
+  return { id, fieldId: id, boundaryKey, revision, bounds, scenes: withScenes(kept, scenes) };
+}
 
 /**
  * The scenes on this device: a list for each field, files for each saved scene, and one ledger
@@ -15,12 +23,7 @@ export function createShelf({ records, files }) {
   const listOf = (fieldId) => records.getState().scenes.get(fieldId);
   const ledger = () => records.getState().meta.get(LEDGER)?.entries ?? [];
 
-  function setLedger(tx, fieldIds, entries) {
-    const others = ledger().filter((entry) => !fieldIds.includes(entry.fieldId));
-    tx.put('meta', { id: LEDGER, entries: [...others, ...entries] });
-  }
-
-  function putLists(tx, lists, firstDay) {
+  function putLists(tx, lists, firstDay, replacedIds = idsOf(lists)) {
     const entries = lists.map(({ fieldId, boundaryKey, revision, scenes }) => ({
       fieldId,
       boundaryKey,
@@ -29,8 +32,8 @@ export function createShelf({ records, files }) {
       oldestSaved: scenes.findLast((scene) => scene.localTilePath)?.date,
     }));
     for (const list of lists) tx.put('scenes', list);
-    const fieldIds = lists.map((list) => list.fieldId);
-    setLedger(tx, fieldIds, entries);
+    const others = ledger().filter((entry) => !replacedIds.includes(entry.fieldId));
+    tx.put('meta', { id: LEDGER, entries: [...others, ...entries] });
   }
 
   /** Carries saved tiles over to a field's new list, and removes those that it no longer needs. */
@@ -53,8 +56,8 @@ export function createShelf({ records, files }) {
       ({ imagery }) => listOf(imagery.id)?.revision !== imagery.revision,
     );
     const lists = await Promise.all(
-      changed.map(({ imagery: { id, boundaryKey, revision }, bounds, scenes }) =>
-        withSavedTiles({ id, fieldId: id, boundaryKey, revision, bounds, scenes }, firstDay),
+      changed.map((answer) =>
+        withSavedTiles(updatedList(listOf(answer.imagery.id), answer), firstDay),
       ),
     );
     await records.transact((tx) => {
@@ -84,30 +87,22 @@ export function createShelf({ records, files }) {
     return records.transact((tx) => putLists(tx, lists, firstDay));
   }
 
-  async function purgeBefore(firstDay) {
-    const fieldIds = ledger()
-      .filter((entry) => entry.oldestSaved < firstDay)
-      .map((entry) => entry.fieldId);
-    if (!fieldIds.length) return;
-    await records.load('scenes', fieldIds);
-    const lists = await Promise.all(
-      fieldIds.flatMap((id) => (listOf(id) ? withSavedTiles(listOf(id), firstDay) : [])),
-    );
-    await records.transact((tx) => putLists(tx, lists, firstDay));
-  }
+  const isOutdated = (entry) => !ifCurrent(records.getState().fields.get(entry.fieldId), entry);
 
-  /** Drops what belongs to deleted and redrawn fields. */
-  async function purgeOutdated() {
-    const { fields } = records.getState();
-    const fieldIds = ledger()
-      .filter((entry) => !ifCurrent(fields.get(entry.fieldId), entry))
-      .map((entry) => entry.fieldId);
-    if (!fieldIds.length) return;
+  /** The fields that were deleted or redrawn, or that have a tile from before the first day. */
+  const fieldsToPurge = (firstDay) =>
+    idsOf(ledger().filter((entry) => isOutdated(entry) || entry.oldestSaved < firstDay));
+
+  async function purge(fieldIds, firstDay) {
     await records.load('scenes', fieldIds);
-    for (const fieldId of fieldIds) await disk.removeField(fieldId);
+    const dropped = fieldIds.filter((id) => !listOf(id) || isOutdated(listOf(id)));
+    const kept = [];
+    for (const id of fieldIds)
+      if (dropped.includes(id)) await disk.removeField(id);
+      else kept.push(await withSavedTiles(listOf(id), firstDay));
     await records.transact((tx) => {
-      for (const fieldId of fieldIds) tx.purge('scenes', fieldId);
-      setLedger(tx, fieldIds, []);
+      for (const id of dropped) tx.purge('scenes', id);
+      putLists(tx, kept, firstDay, fieldIds);
     });
   }
 
@@ -129,7 +124,8 @@ export function createShelf({ records, files }) {
     storeListings,
     missingTiles,
     setTilePaths,
-    purgeBefore,
-    purgeOutdated,
+    fieldsToPurge,
+    purge,
+    revisionOf: (fieldId) => listOf(fieldId)?.revision ?? null,
   };
 }

@@ -45,14 +45,14 @@ export const followField = (uid, fieldId) =>
 export async function removeOutdatedScenes(uid, fieldId) {
   const found = await Promise.all(
     [scenesOf(uid), tilesOf(uid)].map((all) =>
-      all.where('fieldId', '==', fieldId).select('boundaryKey').get(),
+      all.where('fieldId', '==', fieldId).select('startedAt').get(),
     ),
   );
-  const current = (await imageryOf(uid).doc(fieldId).get()).get('boundaryKey');
+  const current = (await listsOf(uid).doc(fieldId).get()).get('startedAt');
   const writer = db.bulkWriter();
   const deletions = found
     .flatMap(({ docs }) => docs)
-    .filter((each) => each.get('boundaryKey') !== current)
+    .filter((each) => each.get('startedAt') !== current)
     .map((each) =>
       writer.delete(each.ref, { lastUpdateTime: each.updateTime }).catch((error) => {
         // The new boundary's scene has the same id, and may have replaced this one meanwhile.

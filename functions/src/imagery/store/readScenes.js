@@ -1,6 +1,7 @@
 import { sceneId } from '@fieldturn/contract';
 import { db } from '../../shared/firebase.js';
 import { imageryOf, listsOf, scenesOf, tilesOf } from './refs.js';
+import { changesSince } from './sceneList.js';
 
 // Small enough to arrive over a weak signal before the app's call times out.
 const REPLY_BYTES = 2 ** 20;
@@ -11,15 +12,13 @@ async function readPairs(collections, ids) {
   return ids.map((_, i) => [found[2 * i].data(), found[2 * i + 1].data()]);
 }
 
-export async function readLists(uid, fieldIds) {
+export async function readLists(uid, { fieldIds, revisions }) {
   const pairs = await readPairs([imageryOf(uid), listsOf(uid)], fieldIds);
-  return pairs
-    .filter((pair) => pair.every(Boolean))
-    .map(([{ syncedAt, ...imagery }, list]) => ({
-      imagery,
-      bounds: list.bounds ?? null,
-      scenes: JSON.parse(list.scenes),
-    }));
+  return pairs.flatMap(([record, list], i) => {
+    if (!record || !list) return [];
+    const { syncedAt, ...imagery } = record;
+    return { imagery, bounds: list.bounds ?? null, ...changesSince(list, revisions?.[i]) };
+  });
 }
 
 /** Tiles for as many of the first scenes as fit in one reply, with null for one that is gone. */

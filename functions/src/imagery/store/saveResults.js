@@ -26,10 +26,10 @@ function* inCommits(results) {
   if (commit.size) yield [...commit.values()];
 }
 
-function writeScenes(tx, { userId, fieldId, boundaryKey, scenes: listed }, scenes) {
+function writeScenes(tx, { userId, fieldId, startedAt, scenes: listed }, scenes, savedAt) {
   for (const { summary, zones, png, bounds } of scenes) {
     const id = sceneId(fieldId, summary.date);
-    const owned = { id, userId, fieldId, boundaryKey };
+    const owned = { id, userId, fieldId, startedAt };
     const tileUrl = `sceneTile/${id}.png`;
     tx.set(scenesOf(userId).doc(id), {
       ...owned,
@@ -40,7 +40,7 @@ function writeScenes(tx, { userId, fieldId, boundaryKey, scenes: listed }, scene
     });
     tx.set(tilesOf(userId).doc(id), { ...owned, png });
   }
-  const summaries = scenes.map((scene) => scene.summary);
+  const summaries = scenes.map((scene) => ({ ...scene.summary, savedAt }));
   const { kept, expired, latest } = mergeScenes(JSON.parse(listed), summaries, utcToday());
   for (const id of expired.map(({ date }) => sceneId(fieldId, date)))
     tx.delete(scenesOf(userId).doc(id)).delete(tilesOf(userId).doc(id));
@@ -51,11 +51,11 @@ function writeScenes(tx, { userId, fieldId, boundaryKey, scenes: listed }, scene
 }
 
 function writeResult(tx, { list, imagery }, { scenes, progress, status = imagery.get('status') }) {
-  const changes = scenes.length ? writeScenes(tx, list.data(), scenes) : null;
+  const stamp = stampAfter(imagery);
+  const changes = scenes.length ? writeScenes(tx, list.data(), scenes, stamp.updatedAt) : null;
   if (changes || progress) tx.update(list.ref, { ...changes?.list, ...progress });
   // An untouched record is one that no device has to pull.
   if (!changes && status === imagery.get('status')) return;
-  const stamp = stampAfter(imagery);
   const news = changes && { ...changes.imagery, revision: stamp.updatedAt };
   tx.update(imagery.ref, { ...stamp, ...news, status });
 }

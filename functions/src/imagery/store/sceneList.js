@@ -1,6 +1,6 @@
 // A field's list says when it is next due (`dueOn`), how far back to look then (`from`), where an
 // unfinished pass goes on (`resumeAt`), and the oldest date that this pass missed (`missedFrom`).
-import { isUsableScene } from '@fieldturn/contract';
+import { isUsableScene, withScenes } from '@fieldturn/contract';
 import dayjs from 'dayjs';
 
 const FIRST_PASS_DAYS = 365;
@@ -33,8 +33,7 @@ export function progressAfter(list, { today, stoppedAt, missedDates }) {
 
 /** Adds scenes to a list, newest first, and sets apart those that are too old to keep. */
 export function mergeScenes(stored, added, today) {
-  const byDate = new Map([...stored, ...added].map((scene) => [scene.date, scene]));
-  const all = [...byDate.values()].sort((a, b) => b.date.localeCompare(a.date));
+  const all = withScenes(stored, added);
   const oldest = addDays(today, -KEPT_DAYS);
   const kept = all.filter((scene) => scene.date >= oldest);
   const usable = kept.find(isUsableScene);
@@ -42,5 +41,15 @@ export function mergeScenes(stored, added, today) {
     kept,
     expired: all.slice(kept.length),
     latest: usable ? { date: usable.date, meanNdvi: usable.meanNdvi } : null,
+  };
+}
+
+/** Only what is newer than the device's revision. The device keeps its own dates from `keepFrom`. */
+export function changesSince(list, revision) {
+  const all = JSON.parse(list.scenes);
+  const isKnown = revision > list.startedAt;
+  return {
+    scenes: all.flatMap(({ savedAt, ...scene }) => (isKnown && savedAt <= revision ? [] : scene)),
+    keepFrom: (isKnown && all.at(-1)?.date) || null,
   };
 }

@@ -12,6 +12,7 @@ import { storableScene } from './storable.js';
 const SLICE_MS = 3 * 60000;
 const MAX_UNSAVED_BYTES = 32 * 2 ** 20;
 const MAX_BOUNDARY_TEXT = 16 * 2 ** 20;
+const MAX_TILE_BYTES = 1e6;
 const FIELDS_PER_READ = 50;
 
 function workFor(list, boundary, today) {
@@ -60,11 +61,16 @@ export async function runSlice(uid, lists, { today, maxScenes }) {
   const work = await loadWork(uid, lists, today);
   const fields = [...work.values()];
   const takeUnsaved = ({ list, unsaved }) => ({ list, scenes: unsaved.splice(0) });
-  const deadline = Date.now() + SLICE_MS;
   const skipped = new Map();
+  let deadline;
   let stoppedAt;
   let count = 0;
   let unsavedBytes = 0;
+
+  function onProblem(problem) {
+    work.get(problem.fieldId)?.problems.push(problem);
+    skipped.set(problem.itemId ?? problem.fieldId, problem.error.message);
+  }
 
   const scenes = computeScenes(fields, {
     ...catalogue(),
@@ -78,17 +84,21 @@ export async function runSlice(uid, lists, { today, maxScenes }) {
       return date < from || date > to || done.has(date);
     },
     stopAt(date) {
+      // Counted from the first date, so that a slice after a slow search still gets somewhere.
+      deadline ??= Date.now() + SLICE_MS;
       if (count >= maxScenes || Date.now() > deadline) stoppedAt = date;
       return Boolean(stoppedAt);
     },
-    onProblem(problem) {
-      work.get(problem.fieldId)?.problems.push(problem);
-      skipped.set(problem.itemId ?? problem.fieldId, problem.error.message);
-    },
+    onProblem,
   });
 
   for await (const computed of scenes) {
     const field = work.get(computed.fieldId);
+    // Only a boundary past the area limit can do this, and it must not fail other fields' commit.
+    if (computed.png.length > MAX_TILE_BYTES) {
+      onProblem({ error: new Error('The picture is too large to store'), fieldId: field.id });
+      continue;
+    }
     const scene = storableScene(computed);
     field.unsaved.push(scene);
     field.hasScenes = true;
