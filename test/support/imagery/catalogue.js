@@ -5,6 +5,7 @@ import { lonLatBoxOf } from '../../../dev/servers/imagery/generated.js';
 import { searchHandler, stacItem } from '../../../dev/servers/imagery/stacItem.js';
 import { overlaps } from '../../../functions/src/imagery/boxes.js';
 import { LON_LAT, fromPixel, reprojector } from '../../../functions/src/imagery/raster/grid.js';
+import { computeAll, serve } from './serve.js';
 
 export const GRID = { epsg: 32633, left: 600000, top: 5560000, size: 10, width: 64, height: 64 };
 
@@ -72,3 +73,13 @@ export function fieldOn(grid, rings, id = 'field') {
 // prettier-ignore
 export const rectangle = (left, top, right, bottom) =>
   [[left, top], [left, bottom], [right, bottom], [right, top]];
+
+/** 16 ha, over all four blocks of an item on the usual grid. */
+export const FIELD = fieldOn(GRID, [rectangle(10, 10, 50, 50)]);
+
+/** Runs the pipeline on made items. `meddle` is an Express handler that comes before the server. */
+export async function computeOver(items, { fields = [FIELD], meddle = [], ...options } = {}) {
+  const reads = [];
+  const server = await serve(meddle, catalogueOf(items, reads));
+  return { ...(await computeAll(server.url, fields, options).finally(server.close)), reads };
+}

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import Papa from 'papaparse';
 
 // The reference's own rounding, and no more.
@@ -26,4 +28,10 @@ export function disagreements(scenes, csv) {
     ).map(([key, column]) => `${name} has ${key} ${ours[key]}, not ${row[column]}`);
   });
   return [...found, ...[...rows.keys()].map((name) => `${name} is missing`)];
+}
+
+/** The fields in a place's folder, as `computeScenes` takes them. */
+export function readFields(place) {
+  const { features } = JSON.parse(readFileSync(path.join(place, 'fields.geojson')));
+  return features.map(({ properties, geometry }) => ({ id: properties.id, boundary: geometry }));
 }

@@ -5,7 +5,7 @@ import { computeScenes } from '../../../functions/src/imagery/index.js';
 
 /** Serves Express handlers on a free loopback port. */
 export async function serve(...handlers) {
-  const server = express().use(handlers).listen(0, HOST);
+  const server = express().use(handlers.flat()).listen(0, HOST);
   await once(server, 'listening');
   const close = () => server.close().closeAllConnections();
   return { url: `http://${HOST}:${server.address().port}`, close };
