@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { PNG } from 'pngjs';
 import { toPosition } from '../../src/domain/fields/viewport.js';
 import { tileGrid } from '../../src/domain/weather/radarTiles.js';
-import { rainMmAt } from './sky.js';
+import { showerMmAt } from './sky.js';
 
 const FRAME_SECONDS = 600;
 const FRAMES = 13;
@@ -30,7 +30,7 @@ function drawTile({ time, size, z, x, y }) {
       x + across / CELLS_ACROSS,
       y + down / CELLS_ACROSS,
     ]);
-    const rain = rainMmAt(lat, lon, time * 1000);
+    const rain = showerMmAt(lat, lon, time * 1000);
     return COLOURS.find(({ from }) => rain >= from).rgba;
   });
   const cellAt = (pixel) => Math.floor((pixel * CELLS_ACROSS) / size);

@@ -43,7 +43,7 @@ test('acceptance check 6: a cached daylight hour with wind of 20 km/h is caution
   await expect(page.getByText(/^Last updated \d/)).toBeVisible();
   await expect(page.getByTestId('day-card')).toHaveCount(5);
   await expect(page.getByTestId('day-card').first()).toHaveText(
-    /Today.*15\s°Cmin 15\s°C0%Chance of rain0\.0\smmPrecipitation20\skm\/hTop wind/,
+    /Today.*15\s°C.*min 15\s°C0%Chance of rain0\.0\smmPrecipitation20\skm\/hTop wind/,
   );
   await button(page, 'Tomorrow 12:00: Caution').click();
   await expect(page.getByRole('dialog')).toContainText('One condition is not met: wind.');

@@ -16,8 +16,8 @@ export default {
   highest: 'Максимална температура',
   lowest: 'Минимална температура',
   min: 'мин. {{value}}',
-  rainChance: 'Вероятност за валеж',
-  rainAmount: 'Количество валеж',
+  rainChance: 'Шанс за валеж',
+  rainAmount: 'Валеж',
   topWind: 'Макс. вятър',
   units: {
     kmh: 'км/ч',

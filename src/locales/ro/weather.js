@@ -17,8 +17,8 @@ export default {
   highest: 'Temperatura maximă',
   lowest: 'Temperatura minimă',
   min: 'min. {{value}}',
-  rainChance: 'Șanse de precipitații',
-  rainAmount: 'Cantitate',
+  rainChance: 'Șanse de ploaie',
+  rainAmount: 'Precipitații',
   topWind: 'Vânt maxim',
   units: {
     kmh: 'km/h',

@@ -24,50 +24,51 @@ const spoken = (label, value) => ({
   'aria-label': `${label}: ${value}`,
 });
 
-const Detail = ({ label, value }) => (
-  <Fill {...spoken(label, value)}>
-    <AppText kind="strong" centred>
-      {value}
-    </AppText>
-    <AppText kind="caption" muted centred>
-      {label}
-    </AppText>
-  </Fill>
-);
-
 export function DayCard({ day, today }) {
   const { t } = useTranslation();
   const format = useFormat();
   const show = useWeatherFormat();
   const sky = skyOf(day.weatherCode);
   const [highest, lowest] = [show.temperature(day.maxC), show.temperature(day.minC)];
+  const details = [
+    [t('weather.rainChance'), show.percent(day.rainPct)],
+    [t('weather.rainAmount'), show.rain(day.rainMm, 1)],
+    [t('weather.topWind'), show.wind(day.windKmh)],
+  ];
 
   return (
     <Card testID="day-card">
       <Row style={styles.summary}>
         {sky && <Icon size={36} {...SKY_ICONS[sky]} />}
         <Fill>
-          <AppText kind="strong">{show.dayName(day.date, today)}</AppText>
-          <AppText kind="small" muted>
-            {format.dayMonth(day.date)}
-            {sky && ` · ${t(`weather.sky.${sky}`)}`}
-          </AppText>
-        </Fill>
-        <View style={styles.temperatures}>
-          <View {...spoken(t('weather.highest'), highest)}>
-            <AppText kind="title">{highest}</AppText>
-          </View>
-          <View {...spoken(t('weather.lowest'), lowest)}>
+          <Row wrap style={styles.spread}>
+            <AppText kind="strong">{show.dayName(day.date, today)}</AppText>
+            <View {...spoken(t('weather.highest'), highest)}>
+              <AppText kind="title">{highest}</AppText>
+            </View>
+          </Row>
+          <Row wrap style={styles.spread}>
             <AppText kind="small" muted>
-              {t('weather.min', { value: lowest })}
+              {format.dayMonth(day.date)}
+              {sky && ` · ${t(`weather.sky.${sky}`)}`}
+            </AppText>
+            <View {...spoken(t('weather.lowest'), lowest)}>
+              <AppText kind="small" muted>
+                {t('weather.min', { value: lowest })}
+              </AppText>
+            </View>
+          </Row>
+        </Fill>
+      </Row>
+      <Row wrap style={[styles.spread, styles.details]}>
+        {details.map(([label, value]) => (
+          <View key={label} {...spoken(label, value)}>
+            <AppText kind="strong">{value}</AppText>
+            <AppText kind="caption" muted>
+              {label}
             </AppText>
           </View>
-        </View>
-      </Row>
-      <Row style={styles.details}>
-        <Detail label={t('weather.rainChance')} value={show.percent(day.rainPct)} />
-        <Detail label={t('weather.rainAmount')} value={show.rain(day.rainMm, 1)} />
-        <Detail label={t('weather.topWind')} value={show.wind(day.windKmh)} />
+        ))}
       </Row>
     </Card>
   );
@@ -75,11 +76,6 @@ export function DayCard({ day, today }) {
 
 const styles = StyleSheet.create({
   summary: { gap: space.md },
-  temperatures: { alignItems: 'flex-end' },
-  details: {
-    alignItems: 'flex-start',
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderColor: colours.line,
-  },
+  spread: { justifyContent: 'space-between', rowGap: 0 },
+  details: { rowGap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderColor: colours.line },
 });

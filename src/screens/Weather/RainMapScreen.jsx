@@ -14,7 +14,7 @@ import { SourceCredit } from './SourceCredit.jsx';
 import { usePlayback } from './usePlayback.js';
 
 // About as far as rain travels in an hour.
-const REACH_METRES = 30000;
+const REACH_METRES = 50000;
 
 /** Every field's outline, and a pin on the chosen one, since fields are specks at this scale. */
 function useFarmLayers(fieldId) {
@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
     maxWidth: 360,
   },
   footer: { marginBottom: -space.sm },
-  key: { minHeight: TOUCH, justifyContent: 'space-between', alignContent: 'center', rowGap: 0 },
+  key: { justifyContent: 'space-between', rowGap: 0 },
 });

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, Badge, Card, Row } from '../../components/index.js';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Icon, Row } from '../../components/index.js';
+import { space, tones } from '../../constants/theme.js';
 import { nextSprayWindow } from '../../domain/weather/index.js';
 import { HourSheet } from './HourSheet.jsx';
 import { HourStrip } from './HourStrip.jsx';
@@ -14,8 +15,7 @@ export function SprayCard({ hours, today }) {
   const [openTime, open] = useState(null);
   const openHour = hours.find((hour) => hour.time === openTime);
   const good = nextSprayWindow(hours);
-  const dayName = (date) => show.dayName(date, today);
-  const hourName = ({ date, clock }) => `${dayName(date)} ${clock}`;
+  const hourName = ({ date, clock }) => `${show.dayName(date, today)} ${clock}`;
 
   return (
     <Card>
@@ -29,10 +29,13 @@ export function SprayCard({ hours, today }) {
             : t('weather.spray.none', { hours: hours.length })}
         </AppText>
       </View>
-      <HourStrip hours={hours} dayName={dayName} hourName={hourName} onPress={open} />
-      <Row wrap>
-        {Object.entries(RATING_LOOKS).map(([rating, look]) => (
-          <Badge key={rating} label={t(`weather.ratings.${rating}`)} {...look} />
+      <HourStrip hours={hours} hourName={hourName} onPress={open} />
+      <Row wrap style={styles.legend}>
+        {Object.entries(RATING_LOOKS).map(([rating, { icon, tone }]) => (
+          <Row key={rating} style={styles.entry}>
+            <Icon name={icon} size={16} colour={tones[tone].colour} />
+            <AppText kind="caption">{t(`weather.ratings.${rating}`)}</AppText>
+          </Row>
         ))}
       </Row>
       <AppText kind="caption" muted>
@@ -44,3 +47,8 @@ export function SprayCard({ hours, today }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { columnGap: space.md },
+  entry: { gap: space.xs },
+});

@@ -4,7 +4,10 @@ const MISSING = '–';
 
 /** Weather values as text in the user's language and temperature unit. A missing one is a dash. */
 export function createWeatherFormat({ format, tempUnit, t }) {
-  const weekday = new Intl.DateTimeFormat(format.locale, { weekday: 'long' });
+  const [longDay, shortDay] = ['long', 'short'].map((weekday) => {
+    const formatter = new Intl.DateTimeFormat(format.locale, { weekday, timeZone: 'UTC' });
+    return (date) => formatter.format(Date.parse(date));
+  });
 
   const measure =
     (unit, convert = (value) => value) =>
@@ -19,7 +22,7 @@ export function createWeatherFormat({ format, tempUnit, t }) {
   function dayName(date, today) {
     if (date === today) return t('weather.today');
     if (dayjs(today).add(1, 'day').isSame(date, 'day')) return t('weather.tomorrow');
-    const name = weekday.format(dayjs(date).hour(12).toDate());
+    const name = longDay(date);
     return name[0].toUpperCase() + name.slice(1);
   }
 
@@ -29,5 +32,6 @@ export function createWeatherFormat({ format, tempUnit, t }) {
     rain: measure(t('weather.units.mm')),
     percent: (value) => (value === null ? MISSING : format.percent(value / 100)),
     dayName,
+    shortDay,
   };
 }

@@ -35,7 +35,7 @@ export function createRadarStore({ callFunction }, firstView) {
   async function loadTimes() {
     const index = await callFunction('getRadarFrames');
     times = index.times;
-    store.setState({ credit: index.credit });
+    store.setState({ credit: index.credit, error: null });
     publish();
   }
 

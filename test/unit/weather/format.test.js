@@ -29,4 +29,5 @@ test("days are named from the field's own today", () => {
     formatIn('cs').dayName(date, '2027-03-27'),
   );
   assert.deepEqual(names, ['Dnes', 'Zítra', 'Pondělí']);
+  assert.equal(formatIn('cs').shortDay('2027-03-29'), 'po');
 });
