@@ -40,8 +40,10 @@ export async function updateForecast({ services, records, now = Date.now }, fiel
   const saved = savedForecast(records.getState(), field);
   if (saved && isFresh(saved, now()) && !force) return;
   const place = placeOf(field);
+  // Taken first, since the phone may sleep for hours before it handles the reply.
+  const askedAt = now();
   const { daily, hourly, ageMs } = await services.callFunction('getForecast', place);
-  const fetchedAt = new Date(now() - ageMs).toISOString();
+  const fetchedAt = new Date(askedAt - ageMs).toISOString();
   await records.transact((tx) =>
     tx.put('weather', { id: field.id, fieldId: field.id, ...place, fetchedAt, daily, hourly }),
   );

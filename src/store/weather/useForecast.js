@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { useCallback, useMemo, useState } from 'react';
 import { outlookAt } from '../../domain/weather/index.js';
 import { useOnline, useRecords, useServices, useWorkspace } from '../context.js';
@@ -12,19 +13,22 @@ export function useForecast(field) {
   const saved = useRecords((tables) => savedForecast(tables, field));
   const [now, setNow] = useState(Date.now);
   const [status, setStatus] = useState({ loading: true });
+  // One at a time, so that a late reply cannot replace a newer outcome.
+  const [inTurn] = useState(() => pLimit(1));
 
   const update = useCallback(
-    async (options) => {
-      setNow(Date.now());
-      try {
-        await visitField(records, field.id);
-        if (online) await updateForecast({ services, records }, field, options);
-        setStatus({});
-      } catch (error) {
-        setStatus({ error });
-      }
-    },
-    [services, records, field, online],
+    (options) =>
+      inTurn(async () => {
+        setNow(Date.now());
+        try {
+          await visitField(records, field.id);
+          if (online) await updateForecast({ services, records }, field, options);
+          setStatus({});
+        } catch (error) {
+          setStatus({ error });
+        }
+      }),
+    [inTurn, services, records, field, online],
   );
   usePolling(update, 60000);
 

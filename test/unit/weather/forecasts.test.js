@@ -42,6 +42,18 @@ test("a forecast is valid for 60 minutes, counting its time in the server's cach
   assert.equal(await openAt(20), 10, 'the clock was put back');
 });
 
+test('a reply that waited for the phone to wake does not pass for fresh', async (t) => {
+  const { records, fields } = await setUp(t);
+  let clock = 0;
+  async function callFunction() {
+    clock += 300 * MINUTE;
+    return { daily: [], hourly: [], ageMs: 0 };
+  }
+  await visitField(records, fields[0].id);
+  await updateForecast({ services: { callFunction }, records, now: () => clock }, fields[0]);
+  assert.equal(Date.parse(savedForecast(records.getState(), fields[0]).fetchedAt), 0);
+});
+
 test('a failure keeps the saved forecast, which outlasts a restart', async (t) => {
   const { openAt, server, restart, fields } = await setUp(t);
   await openAt(10, fields[1]);
