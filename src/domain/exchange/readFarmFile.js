@@ -2,7 +2,7 @@ import { openFile } from './formats/openFile.js';
 import { readFeatures } from './shapes/readFeatures.js';
 import { readSheets } from './tables/readSheets.js';
 
-const OPENING_SHARE = 0.3;
+const OPENING_SHARE = 0.6;
 
 /**
  * Reads a sheet of crops or a map of boundaries, or throws an error with a `code`. It gives:
@@ -22,6 +22,7 @@ export async function readFarmFile(
   const { sheets, features } = await openFile(
     ArrayBuffer.isView(bytes) ? bytes : new Uint8Array(bytes),
     fileName,
+    (share) => onProgress?.(share * OPENING_SHARE),
   );
   const options = {
     nameColumn,

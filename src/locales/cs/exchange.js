@@ -109,10 +109,10 @@ export default {
   },
   export: {
     title: 'Export nebo tisk',
-    subtitle: 'Všechna pole se všemi sezónami',
+    subtitle: 'Soubory obsahují všechna pole a sezóny',
     print: {
       title: 'Tisk nebo PDF',
-      detail: 'Stránky A4 v barvách plodin',
+      detail: 'Šest sezón na A4, v barvách plodin',
     },
     xlsx: {
       title: 'Sešit Excelu (XLSX)',
@@ -141,7 +141,8 @@ export default {
     'file-too-large': 'Soubor je větší než {{limit}} MB. Exportujte z programu jen svůj podnik.',
     'unpacked-too-large':
       'Po rozbalení je soubor větší než {{limit}} MB. Uložte do nového souboru jen plodiny nebo hranice.',
-    'too-many-cells': 'Sešit má příliš mnoho řádků a sloupců. Zkopírujte tabulku plodin do nového.',
+    'too-many-cells':
+      'Tento soubor má příliš mnoho řádků a sloupců. Zkopírujte tabulku plodin do nového.',
     'empty-file': 'Soubor je prázdný.',
     damaged: 'Soubor je poškozený nebo neúplný. Uložte nebo stáhněte jej znovu.',
     'broken-quote':

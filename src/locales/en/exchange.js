@@ -107,10 +107,10 @@ export default {
   },
   export: {
     title: 'Export or print',
-    subtitle: 'Every field, with all its seasons',
+    subtitle: 'Files hold every field and season',
     print: {
       title: 'Print or save as PDF',
-      detail: 'A4 pages in crop colours',
+      detail: 'Six seasons on A4, in crop colours',
     },
     xlsx: {
       title: 'Excel workbook (XLSX)',
@@ -141,7 +141,7 @@ export default {
     'unpacked-too-large':
       'Unpacked, this file is larger than {{limit}} MB. Save only the crops or the boundaries in a new file.',
     'too-many-cells':
-      'This workbook has too many rows and columns. Copy the table of crops into a new one.',
+      'This file has too many rows and columns. Copy the table of crops into a new one.',
     'empty-file': 'This file is empty.',
     damaged: 'This file is damaged or incomplete. Save or download it again.',
     'broken-quote':

@@ -108,10 +108,10 @@ export default {
   },
   export: {
     title: 'Export sau tipărire',
-    subtitle: 'Toate parcelele, cu toate sezoanele',
+    subtitle: 'Fișierele conțin toate parcelele și sezoanele',
     print: {
       title: 'Tipărire sau PDF',
-      detail: 'Pagini A4 în culorile culturilor',
+      detail: 'Șase sezoane pe A4, în culorile culturilor',
     },
     xlsx: {
       title: 'Registru Excel (XLSX)',
@@ -141,7 +141,7 @@ export default {
     'unpacked-too-large':
       'Dezarhivat, fișierul depășește {{limit}} MB. Salvați într-un fișier nou doar culturile sau contururile.',
     'too-many-cells':
-      'Registrul are prea multe rânduri și coloane. Copiați tabelul cu culturi într-unul nou.',
+      'Acest fișier are prea multe rânduri și coloane. Copiați tabelul de culturi într-unul nou.',
     'empty-file': 'Fișierul este gol.',
     damaged: 'Fișierul este deteriorat sau incomplet. Salvați-l sau descărcați-l din nou.',
     'broken-quote':

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CropSwatch } from '../../components/crops/index.js';
-import { ListRow } from '../../components/index.js';
+import { CheckRow, ListRow } from '../../components/index.js';
 import { useFormat } from '../../store/format.js';
 import { PreviewList } from './PreviewList.jsx';
 
@@ -13,8 +13,8 @@ function CellList({ fields, ...list }) {
     return (
       <ListRow
         leading={<CropSwatch crop={crop} />}
-        title={`${name} · ${year}`}
-        detail={crops.join(' → ')}
+        title={name}
+        detail={`${year}: ${crops.join(' → ')}`}
       />
     );
   }
@@ -39,12 +39,9 @@ export function CellConflicts({ plan, overwrite, onOverwrite }) {
       fields={plan.fields}
       items={plan.conflicts}
     >
-      <ListRow
-        role="checkbox"
-        aria-checked={overwrite}
-        icon={overwrite ? 'checkbox' : 'square-outline'}
+      <CheckRow
+        checked={overwrite}
         title={t('exchange.conflicts.overwrite')}
-        end={null}
         onPress={() => onOverwrite(!overwrite)}
       />
     </CellList>

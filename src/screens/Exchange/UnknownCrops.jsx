@@ -56,7 +56,7 @@ export function UnknownCrops({ crops, onMap }) {
           <ListRow
             leading={<CropSwatch crop={unknown.crop} />}
             title={unknown.text}
-            detail={`${meaningOf(unknown.crop)} · ${t('exchange.crops.cells', { count: unknown.count })}`}
+            detail={`${t('exchange.crops.cells', { count: unknown.count })} · ${meaningOf(unknown.crop)}`}
             onPress={() => setAsked(unknown)}
           />
         )}

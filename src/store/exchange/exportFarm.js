@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { codedError } from '../../domain/codedError.js';
 import { buildReport, toCsv, toGeoJson, toPrintPage, toXlsx } from '../../domain/exchange/index.js';
+import { gridYears } from '../../domain/seasons/index.js';
 
 const FILE_KINDS = {
   xlsx: {
@@ -12,9 +13,14 @@ const FILE_KINDS = {
 };
 const HEADINGS = ['title', 'field', 'area', 'total', 'crop', 'totals', 'plan'];
 
-function render(write, { records, today, format, t }) {
+function render(write, { records, today, format, t }, isWanted = () => true) {
   const { fields, seasons } = records.getState();
-  const report = buildReport({ fields: fields.all(), seasons: seasons.all(), today, format });
+  const report = buildReport({
+    fields: fields.all(),
+    seasons: seasons.all().filter(isWanted),
+    today,
+    format,
+  });
   const unit = format.areaUnitName;
   const words = Object.fromEntries(
     HEADINGS.map((key) => [key, t(`exchange.headings.${key}`, { unit })]),
@@ -36,5 +42,8 @@ export async function saveFarmAs(kind, context) {
   return isSaved ? name : null;
 }
 
-export const printFarm = (context) =>
-  context.services.documents.print(render(toPrintPage, context));
+export function printFarm(context) {
+  const years = gridYears(context.today);
+  const html = render(toPrintPage, context, (season) => years.includes(season.year));
+  return context.services.documents.print(html);
+}

@@ -101,6 +101,12 @@ test('what cannot be a field is skipped with its reason', async () => {
     ['bad-coordinates', polygon([a, b, [null, 50], a])],
     ['not-degrees', polygon([a, b, [500000, 50], a])],
     ['crosses-itself', polygon(ring([0, 0], [300, 200], [300, 0], [0, 100]))],
+    [
+      'crosses-itself',
+      polygon(
+        Array.from({ length: 9000 }, (_, i) => at(500 * Math.sin(i * i), 500 * Math.cos(3 * i))),
+      ),
+    ],
     ['too-small', polygon(square(0, 0, 31))],
     ['too-large', polygon(square(0, 0, 10100))],
   ];

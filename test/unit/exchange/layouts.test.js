@@ -16,6 +16,7 @@ const LAYOUTS = {
   'an empty corner': `,2024,2025 / ${ROWS}`,
   'years of two digits': `Field,Crop 24,CROP_25 / ${ROWS}`,
   'short spans': `Field,23-24,24/25 / ${ROWS}`,
+  'dates shown as years': `Field,2024-01-01,2025-01-01 / ${ROWS}`,
   'counted years': `Field,Year 1 (2024),Year 2 (2025) / ${ROWS}`,
   'years among unknown words': `Field,LU_2024,LU_2025 / ${ROWS}`,
   'previous and current crops': `Field,Previous crop 2024,Current crop 2025 / ${ROWS}`,
@@ -107,6 +108,11 @@ for (const [oddity, [lines, reason]] of Object.entries(WITH_SKIPS))
     assert.deepEqual(cropsByName(file), FARM);
     assert.deepEqual(reasonsOf(file), [reason]);
   });
+
+test('a million empty rows after the table do not count', async () => {
+  const file = await read(`Field,2024,2025 / ${ROWS}${'\n,,'.repeat(1e6)}`);
+  assert.deepEqual(cropsByName(file), FARM);
+});
 
 test('dashes, zeros and spreadsheet errors are empty cells', async () => {
   const file = await read('Field,2022,2023,2024,2025,2026 / North,-,0,#REF!,n/a,WW');

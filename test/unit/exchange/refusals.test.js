@@ -69,6 +69,7 @@ const REFUSALS = {
     ),
   },
   'too-many-cells': {
+    'endless.csv': `Field,2025${'\nA,Rye'.repeat(FILE_LIMITS.rows + 1)}`,
     'stray-cell.xlsx': withPart(book, SHEET, (xml) => xml.replace('r="B2"', 'r="XFD9000"')),
   },
   'empty-file': { 'empty.csv': '' },

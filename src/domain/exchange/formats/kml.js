@@ -33,11 +33,12 @@ function columnsOf({ description, ...properties }) {
   ]);
 }
 
-export async function readKml(text) {
+export async function readKml(text, onProgress) {
   const document = await orDamaged(() =>
     parse(text.trim().replace(/(<\/?)kml:/g, '$1'), 'text/xml'),
   );
   if (!ROOTS.includes(document.documentElement.tagName)) throw codedError('unknown-format');
+  await onProgress(0.5);
 
   // The converter would take "14.1, 50.2" for two broken points.
   for (const list of Array.from(document.getElementsByTagName('coordinates')))

@@ -12,23 +12,29 @@ const OLD_OFFICE = [0xd0, 0xcf, 0x11, 0xe0];
 const SHAPEFILE = [0x00, 0x00, 0x27, 0x0a];
 const KML_NAME = /\.kml$/i;
 
-async function openZip(bytes) {
+async function openZip(bytes, onProgress) {
   const archive = await openArchive(bytes);
-  if (archive.has(/^xl\/workbook\.xml$/)) return { sheets: await readWorkbook(archive) };
+  if (archive.has(/^xl\/workbook\.xml$/))
+    return { sheets: await readWorkbook(archive, onProgress) };
   if (!archive.has(KML_NAME))
     throw codedError(archive.has(/\.shp$/i) ? 'shapefile' : 'unknown-format');
-  const documents = Object.values(await archive.unpack(KML_NAME)).map((part) => decodeText(part));
-  return { features: (await Promise.all(documents.map(readKml))).flat() };
+  const parts = Object.values(await archive.unpack(KML_NAME));
+  const maps = [];
+  for (const [done, part] of parts.entries())
+    maps.push(
+      await readKml(decodeText(part), (share) => onProgress((done + share) / parts.length)),
+    );
+  return { features: maps.flat() };
 }
 
 /** `{ sheets }` or `{ features }`. Mail and chat apps rename files, so the content counts first. */
-export async function openFile(bytes, fileName) {
+export async function openFile(bytes, fileName, onProgress) {
   const startsWith = (signature) => signature.every((byte, i) => bytes[i] === byte);
   const isNamed = (...endings) => endings.includes(fileName.toLowerCase().split('.').pop());
 
   checkFileSize(bytes.length);
   if (!bytes.length) throw codedError('empty-file');
-  if (startsWith(ZIP)) return openZip(bytes);
+  if (startsWith(ZIP)) return openZip(bytes, onProgress);
   if (startsWith(OLD_OFFICE) || isNamed('xls')) throw codedError('old-excel');
   if (startsWith(SHAPEFILE) || isNamed('shp', 'shx', 'dbf', 'prj')) throw codedError('shapefile');
   if (isNamed('xlsx', 'zip')) throw codedError('damaged');
@@ -38,7 +44,9 @@ export async function openFile(bytes, fileName) {
   const ifBinary = isNamed('kmz') ? 'damaged' : 'unknown-format';
   const text = decodeText(bytes, isText ? 'not-unicode' : ifBinary);
   const opening = isSheet ? '' : text.trimStart()[0];
+  await onProgress(0.1);
   if (opening === '{' || isNamed('json', 'geojson')) return { features: await readGeoJson(text) };
-  if (opening === '<' || isNamed('kml', 'kmz')) return { features: await readKml(text) };
+  if (opening === '<' || isNamed('kml', 'kmz'))
+    return { features: await readKml(text, onProgress) };
   return { sheets: [readCsv(text, fileName.replace(/\.\w+$/, ''))] };
 }

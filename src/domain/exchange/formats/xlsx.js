@@ -1,9 +1,8 @@
 import { DOMParser } from '@xmldom/xmldom';
 import { strFromU8, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-import { codedError } from '../../codedError.js';
 import { sumBy } from '../../collect.js';
-import { FILE_LIMITS } from '../limits.js';
+import { checkSheetSize } from '../limits.js';
 import { cellText } from '../tables/cells.js';
 import { orDamaged } from './damaged.js';
 
@@ -31,7 +30,7 @@ function survey(part) {
   const merged = sumBy(ranges, (each) =>
     Math.abs((each.right - each.left) * (each.bottom - each.top)),
   );
-  return { ranges, cells: Math.max(width * height, merged) };
+  return { ranges, rows: height, cells: Math.max(width * height, merged) };
 }
 
 /** The path of each sheet's part, by the sheet's name. */
@@ -65,14 +64,17 @@ function mergedCells(rows, ranges = []) {
   return merged;
 }
 
-export async function readWorkbook(archive) {
+export async function readWorkbook(archive, onProgress) {
   const parts = await archive.unpack(/\.(xml|rels)$/);
+  await onProgress(0.1);
   const surveys = new Map(Object.entries(parts).map(([path, part]) => [path, survey(part)]));
+  const total = (size) => sumBy([...surveys.values()], (each) => each[size]);
   // The library pads every row out to the farthest cell, so one stray cell could fill the memory.
-  if (sumBy([...surveys.values()], ({ cells }) => cells) > FILE_LIMITS.cells)
-    throw codedError('too-many-cells');
+  checkSheetSize({ rows: total('rows'), cells: total('cells') });
+  await onProgress(0.4);
   // The library unpacks large parts in a Worker, which Hermes lacks, so it gets them unpacked.
   const sheets = await orDamaged(() => readExcelFile(zipSync(parts, { level: 0 })));
+  await onProgress(0.9);
   const paths = await orDamaged(() => sheetPaths(parts));
   // A sheet that is only a chart has no data.
   return sheets.map(({ sheet, data = [] }) => {

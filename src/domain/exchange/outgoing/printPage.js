@@ -2,7 +2,6 @@ import { cropColour } from '../../crops/catalogue.js';
 
 // iOS does not repeat a table's header on each page, so the pages are cut here, to fit A4.
 const ROWS_PER_PAGE = 28;
-const SEASONS_PER_PAGE = 6;
 const LONG_TEXT = 26;
 
 const STYLE = `
@@ -41,36 +40,22 @@ const inPieces = (items, size) =>
     items.slice(i * size, (i + 1) * size),
   );
 
-/** The grid and then its totals for six seasons at a time, from the newest back. */
+/** The grid, and then its totals. */
 function pagesOf({ years, rows, totals }, words, figure) {
-  const spans = inPieces([...years.keys()].reverse(), SEASONS_PER_PAGE).map((span) =>
-    span.reverse(),
+  const seasons = years.map((year) => `<th>${box(String(year))}</th>`).join('');
+  const paged = (title, headings, lines) =>
+    inPieces(lines, ROWS_PER_PAGE).map((body) => ({ title, head: headings + seasons, body }));
+  const fieldLines = rows.map(({ name, area, cells }) =>
+    tableRow(box(name), [figure(area), ...cells.map((cell) => box(cell?.label ?? '', cell))]),
   );
-
-  return spans.flatMap((span) => {
-    const seasons = span.map((i) => `<th>${box(String(years[i]))}</th>`).join('');
-    const paged = (title, headings, lines) =>
-      inPieces(lines, ROWS_PER_PAGE).map((body) => ({ title, head: headings + seasons, body }));
-    const fieldLines = rows.map(({ name, area, cells }) =>
-      tableRow(box(name), [figure(area), ...span.map((i) => box(cells[i]?.label ?? '', cells[i]))]),
-    );
-    const totalLines = totals
-      .filter(({ areas }) => span.some((i) => areas[i]))
-      .map((total) =>
-        tableRow(
-          box(total.label, total),
-          span.map((i) => figure(total.areas[i])),
-        ),
-      );
-    return [
-      ...paged(
-        words.title,
-        `<th>${box(words.field)}</th><th class="area">${box(words.area)}</th>`,
-        fieldLines,
-      ),
-      ...paged(words.totals, `<th>${box(words.crop)}</th>`, totalLines),
-    ];
-  });
+  const totalLines = totals.map((total) =>
+    tableRow(box(total.label, total), total.areas.map(figure)),
+  );
+  const fieldHeadings = `<th>${box(words.field)}</th><th class="area">${box(words.area)}</th>`;
+  return [
+    ...paged(words.title, fieldHeadings, fieldLines),
+    ...paged(words.totals, `<th>${box(words.crop)}</th>`, totalLines),
+  ];
 }
 
 export function toPrintPage(report, words, format) {

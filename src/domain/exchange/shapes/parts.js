@@ -1,3 +1,4 @@
+import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { sumBy } from '../../collect.js';
 import {
@@ -14,6 +15,7 @@ import { nestRings, untangle } from './clipping.js';
 
 const REPAIR_TOLERANCE = 0.01;
 const ROUNDING = 0.0001;
+const MOST_DIAGONALS = 100;
 const DEEPEST_COLLECTION = 10;
 
 const listOf = (value) => (Array.isArray(value) ? value : []);
@@ -48,7 +50,16 @@ const sized = (rings) => ({
   problem: areaProblem(areaHaOf(polygon(rings))),
 });
 
+/** Points out of order cross so often that untangling them would take minutes, and then fail. */
+function isScribble(rings) {
+  const distance = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1]);
+  const edges = rings.flatMap((ring) => ring.slice(1).map((point, i) => distance(point, ring[i])));
+  const box = bbox(polygon(rings));
+  return sumBy(edges, (length) => length) > MOST_DIAGONALS * distance(box, box.slice(2));
+}
+
 function repair(rings) {
+  if (isScribble(rings)) return [{ problem: 'crosses-itself' }];
   const before = areaHaOf(polygon(rings));
   const keepsArea = (parts, tolerance) =>
     Math.abs(sumBy(parts, ({ boundary }) => areaHaOf(boundary)) - before) < before * tolerance;
