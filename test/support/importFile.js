@@ -24,3 +24,10 @@ export async function importFile(page, file) {
   await button(page, 'Import').waitFor({ state: 'hidden' });
   await page.getByRole('tablist').waitFor();
 }
+
+/** A file for `chooseFile`, from its text or bytes. */
+export const fileOf = (name, content) => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(content),
+});
