@@ -157,8 +157,9 @@ test('with no position, taps zoom in from the whole region before they draw', as
   await page.context().clearPermissions();
   await openSignedIn(page);
   await button(page, 'Add your first field').click();
+  await tapMap(page, ...CORNERS[0]);
   await expect(page.getByText('Tap where your field is to zoom in')).toBeVisible();
-  await tapCorners(page, CORNERS.slice(0, 2));
+  await tapMap(page, ...CORNERS[1]);
   await expect(page.getByText('Tap each corner of the field in turn')).toBeVisible();
   await expect(status(page)).toContainText('0 points');
 });

@@ -40,10 +40,13 @@ async function drawField(page) {
   return preparedScenes(page, id);
 }
 
-async function expectShown(page, { date, meanNdvi, minNdvi, maxNdvi }) {
+async function expectShown(page, { date, meanNdvi, minNdvi, maxNdvi, problemAreaHa }) {
   await expect(sceneCard(page)).toContainText(`NDVI · ${format.date(date)}`);
   for (const figure of [meanNdvi, minNdvi, maxNdvi])
     await expect(sceneCard(page)).toContainText(format.number(figure, 2));
+  await expect(sceneCard(page)).toContainText(
+    problemAreaHa ? `Problem zones: ${format.area(problemAreaHa, 2)}` : 'No problem zones',
+  );
   const pictureWidth = (node) => (node.querySelector('img') ?? node).naturalWidth ?? 0;
   await expect.poll(() => overlays(page).evaluate(pictureWidth)).toBeGreaterThan(0);
 }
@@ -104,8 +107,8 @@ test('acceptance check 4: offline, a 30-day scene shows and a 200-day one is "Av
 test('two dates are compared, the earlier first, with their changes', async ({ page }) => {
   const scenes = await drawField(page);
   async function expectCompared(before, after) {
-    await expect(button(page, `Before: ${format.date(before.date)}`)).toBeVisible();
-    await expect(button(page, `After: ${format.date(after.date)}`)).toBeVisible();
+    await expect(button(page, /^Before/)).toContainText(format.dayMonth(before.date));
+    await expect(button(page, /^After/)).toContainText(format.dayMonth(after.date));
     await expect(overlays(page)).toHaveCount(2);
     for (const figure of ['meanNdvi', 'problemAreaHa']) {
       const text = await page.getByTestId(`change-${figure}`).innerText();
@@ -120,7 +123,7 @@ test('two dates are compared, the earlier first, with their changes', async ({ p
   await button(page, 'Compare').click();
   await expectCompared(scenes.slice(scenes.indexOf(earlier)).find(isUsableScene), recent);
 
-  await button(page, /^Before:/).click();
+  await button(page, /^Before/).click();
   await page.getByRole('dialog').getByText(format.date(newest.date), { exact: true }).click();
   await expectCompared(recent, newest);
 });

@@ -34,7 +34,8 @@ tour('drawing', async ({ page, app }) => {
   await app.shoot('draw-far');
   await page.context().grantPermissions(ON_THE_FARM.permissions);
   await page.context().setGeolocation(ON_THE_FARM.geolocation);
-  await app.tap('fields.draw.myLocation');
+  await app.tap('common.back');
+  await app.tap('fields.addFirst');
   await page.getByText(app.t('fields.draw.hints.corners')).waitFor();
   await tapCorners(page, CORNERS.slice(0, 2));
   await app.shoot('draw-two-points');

@@ -1,20 +1,13 @@
 import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { groupBy } from '../../domain/collect.js';
 import { screenBox, svgPath } from '../../domain/fields/viewport.js';
 
-const Shape = memo(function Shape({ viewport, geometry, fill, stroke, strokeWidth }) {
-  return (
-    <Path
-      d={svgPath(viewport, geometry)}
-      fill={fill}
-      fillRule="evenodd"
-      stroke={stroke}
-      strokeWidth={strokeWidth}
-      strokeLinejoin="round"
-    />
-  );
-});
+// One path for each look, since a path costs far more than its points.
+const byLook = (shapes) => [
+  ...groupBy(shapes, ({ fill, stroke, strokeWidth }) => [fill, stroke, strokeWidth].join()),
+];
 
 /** A still picture of a map's overlays and shapes, with no map under it. */
 export const Drawing = memo(function Drawing({ viewport, shapes, overlays = [] }) {
@@ -32,8 +25,16 @@ export const Drawing = memo(function Drawing({ viewport, shapes, overlays = [] }
         />
       ))}
       <Svg width={width} height={height} style={styles.layer}>
-        {shapes.map(({ id, ...shape }) => (
-          <Shape key={id} viewport={viewport} {...shape} />
+        {byLook(shapes).map(([look, alike]) => (
+          <Path
+            key={look}
+            d={alike.map(({ geometry }) => svgPath(viewport, geometry)).join('')}
+            fill={alike[0].fill}
+            fillRule="evenodd"
+            stroke={alike[0].stroke}
+            strokeWidth={alike[0].strokeWidth}
+            strokeLinejoin="round"
+          />
         ))}
       </Svg>
     </View>

@@ -5,6 +5,9 @@ import { boundaryProblem, closeRing } from './boundary.js';
 import { ringsMeet } from './crossings.js';
 import { metresBetween, metresToEdge } from './geometry.js';
 
+/** The problems that leave a boundary with no inside to measure. */
+export const TANGLED = ['crosses-itself', 'cuts-hole'];
+
 // Seven decimals are about a centimetre.
 const rounded = (position) => position.map((degrees) => Number(degrees.toFixed(7)));
 
@@ -12,7 +15,7 @@ export const startSketch = (boundary) => ({
   rings: boundary ? boundary.coordinates.map((ring) => closeRing(ring).slice(0, -1)) : [[]],
 });
 
-export const pointAt = ({ rings }, { ring, index }) => rings[ring][index];
+const pointAt = ({ rings }, { ring, index }) => rings[ring][index];
 export const boundaryOf = ({ rings }) => ({ type: 'Polygon', coordinates: rings.map(closeRing) });
 
 function splice(sketch, { ring, index }, removed, ...added) {

@@ -59,11 +59,19 @@ export function zoomViewport(viewport, factor, [x, y]) {
   return panViewport({ ...panViewport(viewport, [-x, -y]), scale }, [x, y]);
 }
 
-/** SVG path data for a Polygon or a LineString. */
-export function svgPath(viewport, { type, coordinates }) {
+function trace(viewport, { type, coordinates }) {
   const point = (position) => toScreen(viewport, position).map((value) => value.toFixed(1));
   const line = (positions) => `M${positions.map(point).join('L')}`;
   return type === 'Polygon'
     ? coordinates.map((ring) => `${line(ring)}Z`).join('')
     : line(coordinates);
+}
+
+const lastTraced = new WeakMap();
+
+/** SVG path data for a Polygon or a LineString. */
+export function svgPath(viewport, geometry) {
+  if (lastTraced.get(geometry)?.viewport !== viewport)
+    lastTraced.set(geometry, { viewport, path: trace(viewport, geometry) });
+  return lastTraced.get(geometry).path;
 }

@@ -13,8 +13,8 @@ export default {
   whollyHidden: 'Облаци, сянка или сняг скриват цялото поле. Изберете друга дата.',
   figures: {
     meanNdvi: 'Средно',
-    minNdvi: 'Минимум',
-    maxNdvi: 'Максимум',
+    minNdvi: 'Мин.',
+    maxNdvi: 'Макс.',
   },
   bands: {
     bare: 'гола почва/стрес',

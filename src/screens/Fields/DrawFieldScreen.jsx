@@ -57,7 +57,7 @@ export function DrawFieldScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  form: { flexGrow: 0 },
+  form: { flexGrow: 0, maxHeight: '48%' },
   inputs: { gap: space.md, paddingVertical: space.md },
   stacked: { gap: space.md },
   sideBySide: { flexDirection: 'row', gap: space.sm },

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { FarmMap } from '../../../components/map/FarmMap.jsx';
@@ -12,6 +12,7 @@ import {
   widthInMetres,
 } from '../../../domain/fields/geometry.js';
 import {
+  TANGLED,
   insertPoint,
   movePoint,
   repeatsNewest,
@@ -30,7 +31,7 @@ const NEARBY_METRES = 400;
 const DOUBLE_TAP_POINTS = 12;
 
 function shapesOf({ shown, problem, sketch }) {
-  const colour = ['crosses-itself', 'cuts-hole'].includes(problem) ? colours.alert : colours.lime;
+  const colour = TANGLED.includes(problem) ? colours.alert : colours.lime;
   const pen = { id: 'sketch', stroke: colour, strokeWidth: 3, raised: true };
   if (problem !== 'too-few-points')
     return { polygons: [{ ...pen, geometry: shown, fill: seeThrough(colour, 0.3) }] };
@@ -63,6 +64,13 @@ export function SketchMap({ drawing, field }) {
       map.current?.show(boundsAround(position, NEARBY_METRES));
     },
   });
+
+  // A first field has no neighbour to start from, so the user's position is worth a prompt.
+  const shouldAsk = !fields.length && gps.permission === 'undetermined';
+  const ask = useEffectEvent(() => gps.locate());
+  useEffect(() => {
+    if (shouldAsk) ask();
+  }, [shouldAsk]);
 
   function tap(position) {
     // A late fix must not pull the map away from under the finger.

@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { AppText, Chip, Fill, Row } from '../../../components/index.js';
 import { space, tones } from '../../../constants/theme.js';
 import { sumBy } from '../../../domain/collect.js';
+import { TANGLED } from '../../../domain/fields/sketch.js';
 import { useFormat } from '../../../store/format.js';
 import { useSettings } from '../../../store/settings.js';
 
-const WITHOUT_AREA = ['too-few-points', 'crosses-itself', 'cuts-hole'];
+const WITHOUT_AREA = ['too-few-points', ...TANGLED];
 
 /** The live area, why the boundary cannot be saved yet, and Undo. */
 export function SketchStatus({ drawing: { sketch, problem, areaHa, changed, undo } }) {
@@ -33,9 +34,11 @@ export function SketchStatus({ drawing: { sketch, problem, areaHa, changed, undo
         <AppText kind={hasArea ? 'title' : 'strong'} colour={problem && colour}>
           {hasArea ? format.area(areaHa, 2) : reason}
         </AppText>
-        <AppText kind="small" colour={colour}>
-          {(hasArea && reason) || points}
-        </AppText>
+        {!TANGLED.includes(problem) && (
+          <AppText kind="small" colour={colour}>
+            {(hasArea && reason) || points}
+          </AppText>
+        )}
       </Fill>
       <Chip icon="arrow-undo" label={t('fields.draw.undo')} disabled={!changed} onPress={undo} />
     </Row>
@@ -43,5 +46,5 @@ export function SketchStatus({ drawing: { sketch, problem, areaHa, changed, undo
 }
 
 const styles = StyleSheet.create({
-  status: { minHeight: 64, paddingHorizontal: space.lg },
+  status: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

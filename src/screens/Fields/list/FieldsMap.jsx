@@ -14,9 +14,13 @@ import { placeLabels } from '../../../domain/fields/labels.js';
 import { useLatestScenes } from '../../../store/scenes/hooks.js';
 import { MapKey } from './MapKey.jsx';
 
+// The eye tells no more shades apart, and fields of one shade are drawn together.
+const STEPS = 50;
+const SHADES = Array.from({ length: STEPS + 1 }, (_, i) => seeThrough(ndviColour(i / STEPS), 0.9));
+
 function outlineOf(field, latest) {
   if (!latest) return quietOutline(field);
-  return { ...quietOutline(field), fill: seeThrough(ndviColour(latest.meanNdvi), 0.9) };
+  return { ...quietOutline(field), fill: SHADES[Math.round(Math.max(0, latest.meanNdvi) * STEPS)] };
 }
 
 const toNameMarker = ({ field, position }) => ({

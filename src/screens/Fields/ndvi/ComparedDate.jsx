@@ -9,6 +9,7 @@ import { shapesInView } from '../../../domain/fields/detail.js';
 import { geometryBounds, scaleBounds } from '../../../domain/fields/geometry.js';
 import { cloudShare } from '../../../domain/fields/scenes.js';
 import { fitViewport } from '../../../domain/fields/viewport.js';
+import { yearOf } from '../../../domain/seasons/index.js';
 import { useFormat } from '../../../store/format.js';
 import { ndviText } from './figures.js';
 
@@ -52,7 +53,11 @@ export function ComparedDate({ label, field, scene, choices, onPick }) {
 
   return (
     <Fill style={styles.side}>
-      <PickerField label={label} value={format.date(scene.date)} onPress={() => setPicking(true)} />
+      <PickerField
+        label={`${label} · ${yearOf(scene.date)}`}
+        value={format.dayMonth(scene.date)}
+        onPress={() => setPicking(true)}
+      />
       <Picture field={field} scene={scene} label={`NDVI · ${format.date(scene.date)}`} />
       <AppText kind="caption" muted centred>
         {cloudOf(scene)}
