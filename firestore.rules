@@ -22,9 +22,9 @@ service cloud.firestore {
 
     // One fixed width, so that times compare as text.
     function isTime(value) {
-      return value is string
-        && value.matches('.{10}T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9][.][0-9]{3}Z')
-        && isDate(value[0:10]);
+      return value is string && value.matches(
+        '[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3])(:[0-5][0-9]){2}[.][0-9]{3}Z'
+      );
     }
 
     function hasKeys(record, ownKeys) {

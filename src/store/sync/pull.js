@@ -1,4 +1,5 @@
 import { PULLED_COLLECTIONS } from '@fieldturn/contract';
+import { allEnded } from './allEnded.js';
 import { isSame, mergeCopies } from './copies.js';
 import { NEW_CURSOR, advance, canSettle, startOf } from './cursor.js';
 
@@ -30,12 +31,8 @@ async function pullCollection({ records, server, now }, collection, pageSize) {
 /** Fetches what changed on the server, fields before what refers to them. */
 export async function pull(link) {
   await pullCollection(link, 'fields', PAGE_FIELDS);
-  const others = PULLED_COLLECTIONS.filter((name) => name !== 'fields').map((name) =>
-    pullCollection(link, name, PAGE_RECORDS),
-  );
-  // Also when one fails, none may still be running when the next sync starts.
-  await Promise.allSettled(others);
-  await Promise.all(others);
+  const others = PULLED_COLLECTIONS.filter((name) => name !== 'fields');
+  await allEnded(others.map((name) => pullCollection(link, name, PAGE_RECORDS)));
 }
 
 /** Makes the next pull fetch everything. */

@@ -1,8 +1,11 @@
 import { SYNCED_COLLECTIONS, toDocument } from '@fieldturn/contract';
+import { allEnded } from './allEnded.js';
 import { isSame, isUsable, takeCopy } from './copies.js';
 import { dirtyIn } from './unsent.js';
 
 const BATCH_RECORDS = 500;
+// A batch goes as commits side by side, so that the server checks them at the same time.
+const COMMIT_RECORDS = 125;
 // The rules judge a whole batch by one count, so this bounds an overshoot of the field limit.
 const BATCH_FIELDS = 50;
 // Far below Firestore's 10 MiB, so that a batch gets through on a weak signal.
@@ -68,7 +71,7 @@ async function pushCollection({ records, server, now }, collection) {
     await server.recountFields().catch(() => {});
   }
 
-  // The rules refuse a whole batch without saying for which row, or whether it merely lost.
+  // The rules refuse a whole commit without saying for which row, or whether it merely lost.
   async function send(rows) {
     if (!rows.length || (await tryWrite(rows))) return;
     const rest = await yieldToNewer(rows);
@@ -89,7 +92,7 @@ async function pushCollection({ records, server, now }, collection) {
   ].flatMap((rows) => [...batchesOf(rows, isCounted ? BATCH_FIELDS : BATCH_RECORDS)]);
   for (const batch of batches) {
     if (countMayTrail && batch !== batches[0]) await catchUpCount();
-    await send(batch);
+    await allEnded([...batchesOf(batch, COMMIT_RECORDS)].map(send));
   }
 }
 

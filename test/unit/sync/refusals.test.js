@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { codedError } from '../../../src/domain/codedError.js';
 import { openDevices, syncInTurn } from '../../support/sync/device.js';
 
 async function withRefusedRename(t) {
@@ -20,6 +21,19 @@ test('a refused row is kept as a conflict, holds up no other and is not sent aga
   assert.deepEqual(stateOf('field'), ['Refused', 'conflict']);
   assert.equal((await server.read('fields', ['before', 'after'])).length, 2);
   assert.equal(write.mock.callCount(), 0);
+});
+
+test('a large push that loses one commit keeps only those rows dirty', async (t) => {
+  const [server, device] = await openDevices(t, {});
+  const notes = Array.from({ length: 300 }, (_, i) => ({ id: `${i}-note`, fieldId: null }));
+  await device.save('notes', ...notes);
+  t.mock.method(server, 'write').mock.mockImplementationOnce(async () => {
+    throw codedError('unreachable');
+  });
+  assert.equal((await device.sync.run()).failure.code, 'unreachable');
+  assert.deepEqual([device.unsent().waiting.length, device.unsent().refused], [125, []]);
+  await syncInTurn(device);
+  assert.equal((await server.changesAfter('notes', null, 500)).records.length, 300);
 });
 
 test('a retry says when it is refused again, and gets through once it is not', async (t) => {
