@@ -57,6 +57,19 @@ test('pasture and a young stand are suggested to carry on', () => {
   });
 });
 
+test('own text is suggested if the farm rotates it, and land uses that last are not', () => {
+  const crops = cropsFor([
+    'wheat',
+    ...times(2, 'wheat Quinoa wheat'),
+    ...times(3, 'wheat Pigs Pigs'),
+    ...times(3, 'wheat pasture'),
+  ]);
+  assert.deepEqual(
+    crops.filter((crop) => /Quinoa|Pigs|grass/.test(crop)),
+    ['Quinoa'],
+  );
+});
+
 test('there are always three different crops with reasons, and each shows its warning', () =>
   fc.assert(
     fc.property(anyFarm, (farm) => {

@@ -1,4 +1,5 @@
-import { sumBy } from '../../collect.js';
+import { groupBy, sumBy } from '../../collect.js';
+import { lastBefore } from '../history.js';
 import { clashesOf, isWarning } from '../rules/clashes.js';
 import { isRotated } from '../rules/profile.js';
 
@@ -48,9 +49,26 @@ function nearCells(histories, year) {
   return cells;
 }
 
+/** Crops that take land out of rotation: by their rules, or own text that mostly follows itself. */
+function settledCrops(cells) {
+  const others = cells.filter(({ profile }) => !isRotated(profile));
+  const isSettled = ([crop, grown]) => {
+    const after = grown.flatMap(({ history, season }) => history.get(season + 1)?.crop ?? []);
+    return (
+      grown[0].profile.stays || after.filter((next) => next === crop).length > after.length / 2
+    );
+  };
+  return new Set(
+    [...groupBy(others, ({ profile }) => profile.crop)].filter(isSettled).map(([crop]) => crop),
+  );
+}
+
 /** What the farm tends to do with a field that has this history. */
 export function habitsOf(histories, own, year) {
-  const cells = nearCells(histories, year);
+  const near = nearCells(histories, year);
+  const settled = settledCrops(near);
+  settled.delete(lastBefore(own, year)?.crop);
+  const cells = near.filter(({ profile }) => !settled.has(profile.crop));
   const rotated = cells.filter(({ profile }) => isRotated(profile));
   const alike = (among, back) => {
     const crop = own.get(year - back)?.crop;
