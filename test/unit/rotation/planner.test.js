@@ -59,6 +59,11 @@ test('a target is missed rather than a warning raised, and the reason is given',
   assert.equal(result.offTarget, 0.5);
 });
 
+test('land that one crop cannot use goes to the others by their size', async () => {
+  const result = await plan(times(40, 'rape'), [{ rape: 200, wheat: 150, maize: 50 }]);
+  assert.ok(Math.abs(totalOf(result, 'maize').plannedHa - 100) <= 10);
+});
+
 test('other misses are told apart: filled cells, whole fields, land needed twice', async () => {
   const filled = await plan([...times(2, '| wheat'), ''], [{ wheat: 10, pea: 20 }]);
   assert.deepEqual(totalOf(filled, 'wheat').miss, { reason: 'already-filled', areaHa: 20 });

@@ -31,8 +31,8 @@ function missOf({ targetHa, fairHa, filledHa }, { year, landHa }, profile, { tak
 }
 
 /** A planned season in figures: each crop against its target, with the reason for a `miss`. */
-export function seasonTotals(season, { plots, profiles, leaveSpare }) {
-  const { year, slots } = season;
+export function seasonTotals(season, { plots, profiles }) {
+  const { year, slots, excessHa } = season;
   const open = plots.filter((plot) => plot.open.includes(year));
   const crops = slots.map((slot, i) => {
     const holds = (plot) => plot.history.get(year) === profiles[i];
@@ -46,7 +46,7 @@ export function seasonTotals(season, { plots, profiles, leaveSpare }) {
   });
   return {
     year,
-    excessHa: leaveSpare ? Math.max(0, excessOf(season)) : excessOf(season),
+    excessHa,
     crops: crops.filter((crop) => crop.targetHa || crop.plannedHa),
   };
 }

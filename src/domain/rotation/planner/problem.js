@@ -1,6 +1,7 @@
 import { codedError } from '../../codedError.js';
 import { sumBy } from '../../collect.js';
 import { profileOf } from '../rules/profile.js';
+import { excessOf } from './misses.js';
 import { scopeOf } from './scope.js';
 import { usualTargets } from './targets.js';
 
@@ -33,7 +34,8 @@ export function problemOf(farm, { targets, leaveSpare = false, ...options }) {
     const targetHa = sumBy(slots, (slot) => slot.targetHa);
     const scale = Math.min(landHa / (targetHa || 1), leaveSpare ? 1 : Infinity);
     for (const slot of slots) slot.fairHa = slot.targetHa * scale;
-    return { year, landHa, targetHa, slots };
+    const excessHa = Math.max(excessOf({ targetHa, landHa }), leaveSpare ? 0 : -Infinity);
+    return { year, landHa, excessHa, slots };
   });
 
   const profiles = crops.map((crop) => profileOf(crop, preferences));

@@ -1,10 +1,11 @@
 import { randomLcg } from 'd3-random';
-import { FAIRNESS } from './ledger.js';
 
 /** A grade of predecessor on one hectare, in hectares off target: little more than a tie-break. */
-export const FINAL_WEIGHT = 0.01;
+export const FINAL_WEIGHT = 0.04;
 // The tie-breaks steer the search, but count for less still in choosing its result.
-const TIE_BREAKS = 0.2;
+const IN_RESULT = { fairness: 0.02, weight: 0.015 };
+// When targets do not add up to the land, many plans tie, and their proportions must decide first.
+const CARE_IF_UNBALANCED = 0.2;
 export const ROUNDING = 1e-9;
 
 /** The plan as the search changes it, and the best that it has been. It is sound at every step. */
@@ -23,6 +24,7 @@ export class Draft {
     this.ledger = ledger;
     this.seasonCount = seasons.length;
     this.pickCount = pickCount;
+    this.care = seasons.some(({ excessHa }) => excessHa) ? CARE_IF_UNBALANCED : 1;
   }
 
   randomBelow(count) {
@@ -43,10 +45,9 @@ export class Draft {
   }
 
   keepIfBest() {
-    const cost =
-      this.ledger.missHa(TIE_BREAKS * FAIRNESS) + TIE_BREAKS * FINAL_WEIGHT * this.penalty;
+    const cost = this.ledger.cost(IN_RESULT.fairness) + this.care * IN_RESULT.weight * this.penalty;
     if (this.best && cost > this.best.cost - ROUNDING) return;
     const leaves = this.fields.map((field) => field.leaf);
-    this.best = { cost, leaves, unfairHa: this.ledger.missHa(1) };
+    this.best = { cost, leaves, unfairHa: this.ledger.unfairHa() };
   }
 }

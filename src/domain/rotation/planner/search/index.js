@@ -8,15 +8,15 @@ import { swapCrops } from './swap.js';
 
 // A round of annealing goes from a start to END. Heat is in mean fields, slack in a season's land.
 // The first round cares for predecessors. Later ones are needed only where targets are hard to hit.
-const FIRST_START = { heat: 0.3, weight: 0.2, slack: 0.1 };
-const LATER_START = { heat: 0.8, weight: 0.04, slack: 0.1 };
+const FIRST_START = { heat: 0.3, weight: 0.35, slack: 0.1 };
+const LATER_START = { heat: 0.8, weight: 0.12, slack: 0.1 };
 const END = { heat: 0.015, weight: FINAL_WEIGHT, slack: 0.01 };
 const STAGES = { warm: 7, cold: 2 };
 const EACH_STAGE = { swapsPerField: 20, mostSwaps: 300, groups: 8, growthEachRound: 0.8 };
 const GROUP = { fewest: 2, most: 4, noise: 0.5 };
 
 // The search ends near enough to target, or when this many rounds have ended equally near.
-const NEAR_ENOUGH = { atFirst: 0.005, eachRound: 0.0007, atMost: 0.009 };
+const NEAR_ENOUGH = { atFirst: 0.006, eachRound: 0.0007, atMost: 0.009 };
 const AGREEMENT = { rounds: 5, within: 0.001 };
 // Small farms are the hard ones: few ways of adding their fields up come near the targets.
 const ROUNDS = { most: 10, timesFields: 400 };
@@ -54,7 +54,7 @@ function* anneal(draft, round, landHa) {
     const done = stage / (STAGES.warm - 1);
     const cooled = (key) => (done > 1 ? 0 : start[key] * (END[key] / start[key]) ** done);
     draft.heatHa = meanHa * cooled('heat');
-    draft.weight = cooled('weight') || FINAL_WEIGHT;
+    draft.weight = draft.care * (cooled('weight') || FINAL_WEIGHT);
     ledger.slackHa = (landHa / seasonCount) * cooled('slack');
     for (const field of fields) {
       replan(draft, [field], 0);

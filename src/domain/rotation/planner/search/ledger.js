@@ -1,7 +1,9 @@
 import { NO_CROP } from './choices.js';
 
-// Decides among plans equally far off target: the miss is then spread over the crops.
-export const FAIRNESS = 0.1;
+// Decides among plans equally far off target: crops then share the miss by their size.
+const FAIRNESS = 0.1;
+// In spreading a miss, every crop counts as larger by this share of the land.
+const HEAD_START = 0.05;
 
 /** The size of a miss, with its corner rounded off within the slack. */
 function rounded(missHa, slackHa) {
@@ -16,10 +18,13 @@ export class Ledger {
 
   constructor({ seasons, pickCount }) {
     const column = (valueOf) =>
-      Float64Array.from(seasons.flatMap(({ slots }) => [0, ...slots.map(valueOf)]));
+      Float64Array.from(
+        seasons.flatMap(({ slots, landHa }) => [0, ...slots.map((slot) => valueOf(slot, landHa))]),
+      );
     this.pickCount = pickCount;
     this.over = column((slot) => slot.filledHa - slot.targetHa);
     this.fairOver = column((slot) => slot.fairHa - slot.targetHa);
+    this.stiffness = column((slot, landHa) => 1 / (slot.fairHa + HEAD_START * landHa || 1));
   }
 
   /** How much further off target the plan would be if a crop gained this area, or lost it. */
@@ -31,7 +36,8 @@ export class Ledger {
     const unfair = over - this.fairOver[slot];
     return (
       (1 - FAIRNESS) * (rounded(over + areaHa, slackHa) - rounded(over, slackHa)) +
-      FAIRNESS * (rounded(unfair + areaHa, slackHa) - rounded(unfair, slackHa))
+      FAIRNESS * (rounded(unfair + areaHa, slackHa) - rounded(unfair, slackHa)) +
+      FAIRNESS * this.stiffness[slot] * areaHa * (2 * unfair + areaHa)
     );
   }
 
@@ -52,13 +58,20 @@ export class Ledger {
     return this.fairOver[slot] - this.over[slot];
   }
 
-  /** All the misses together, with no slack. At a `fairness` of 1 they count from the shares. */
-  missHa(fairness) {
-    const { over, fairOver } = this;
+  /** The cost of all the misses, with no slack. */
+  cost(fairness) {
+    const { over, fairOver, stiffness } = this;
     let total = 0;
-    for (let slot = 0; slot < over.length; slot++)
-      total +=
-        (1 - fairness) * Math.abs(over[slot]) + fairness * Math.abs(over[slot] - fairOver[slot]);
+    for (let slot = 0; slot < over.length; slot++) {
+      const unfair = Math.abs(over[slot] - fairOver[slot]);
+      total += (1 - fairness) * Math.abs(over[slot]);
+      total += fairness * unfair * (1 + stiffness[slot] * unfair);
+    }
     return total;
+  }
+
+  /** The hectares by which the crops miss their shares of the land. */
+  unfairHa() {
+    return this.over.reduce((total, ha, slot) => total + Math.abs(ha - this.fairOver[slot]), 0);
   }
 }
