@@ -52,8 +52,8 @@ function untouchedTexts({ empty, leftOut }, staying, t) {
     cells.length,
   ]);
   return [...emptyCounts, ['stays', staying], ['own-crop', leftOut.length]]
-    .filter(([, total]) => total > 0)
-    .map(([reason, total]) => t(`planner.untouched.${reason}`, { total }));
+    .filter(([, count]) => count > 0)
+    .map(([reason, count]) => t(`planner.untouched.${reason}`, { count }));
 }
 
 /** The sentences that explain a plan. `staying` counts the fields whose crop stays in place. */

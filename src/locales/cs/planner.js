@@ -54,13 +54,34 @@ export default {
   },
   untouched: {
     title: 'Co zůstane beze změny',
-    'no-sound-crop':
-      'Buňky, kde by každá cílová plodina vyvolala varování: {{total}}. Vyplníte je přidáním plodiny.',
-    'no-targets': 'Buňky v sezóně bez cílových výměr: {{total}}.',
-    spare: 'Buňky, které nejsou pro cíle potřeba: {{total}}.',
-    stays: 'Pole, kde pokračuje trvalá kultura: {{total}}.',
-    'own-crop':
-      'Pole naposledy s vaší vlastní plodinou: {{total}}. Chcete-li je naplánovat, zaškrtněte je v seznamu polí.',
+    'no-sound-crop_one':
+      '{{count}} buňka zůstane prázdná, protože by v ní každá cílová plodina vyvolala varování. Přidejte další plodinu.',
+    'no-sound-crop_few':
+      '{{count}} buňky zůstanou prázdné, protože by v nich každá cílová plodina vyvolala varování. Přidejte další plodinu.',
+    'no-sound-crop_many':
+      '{{count}} buňky zůstane prázdné, protože by tam každá cílová plodina vyvolala varování. Přidejte další plodinu.',
+    'no-sound-crop_other':
+      '{{count}} buněk zůstane prázdných, protože by v nich každá cílová plodina vyvolala varování. Přidejte další plodinu.',
+    'no-targets_one': '{{count}} buňka zůstane prázdná, protože sezóna nemá cílové výměry.',
+    'no-targets_few': '{{count}} buňky zůstanou prázdné, protože sezóna nemá cílové výměry.',
+    'no-targets_many': '{{count}} buňky zůstane prázdné, protože sezóna nemá cílové výměry.',
+    'no-targets_other': '{{count}} buněk zůstane prázdných, protože sezóna nemá cílové výměry.',
+    spare_one: '{{count}} buňka není pro cíle potřeba.',
+    spare_few: '{{count}} buňky nejsou pro cíle potřeba.',
+    spare_many: '{{count}} buňky není pro cíle potřeba.',
+    spare_other: '{{count}} buněk není pro cíle potřeba.',
+    stays_one: 'Na {{count}} poli pokračuje trvalá kultura.',
+    stays_few: 'Na {{count}} polích pokračuje trvalá kultura.',
+    stays_many: 'Na {{count}} pole pokračuje trvalá kultura.',
+    stays_other: 'Na {{count}} polích pokračuje trvalá kultura.',
+    'own-crop_one':
+      'Na {{count}} poli byla naposledy vaše vlastní plodina. Naplánujete ho zaškrtnutím v seznamu polí.',
+    'own-crop_few':
+      'Na {{count}} polích byla naposledy vaše vlastní plodina. Naplánujete je zaškrtnutím v seznamu polí.',
+    'own-crop_many':
+      'Na {{count}} pole byla naposledy vaše vlastní plodina. Naplánujete je zaškrtnutím v seznamu polí.',
+    'own-crop_other':
+      'Na {{count}} polích byla naposledy vaše vlastní plodina. Naplánujete je zaškrtnutím v seznamu polí.',
   },
   whyEmpty: {
     'no-sound-crop': 'Každá cílová plodina by tu vyvolala varování',

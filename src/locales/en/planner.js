@@ -51,13 +51,20 @@ export default {
   },
   untouched: {
     title: 'What it leaves alone',
-    'no-sound-crop':
-      'Cells that no target crop can take without a warning: {{total}}. Add a crop to fill them.',
-    'no-targets': 'Cells in a season with no target areas: {{total}}.',
-    spare: 'Cells that the targets do not need: {{total}}.',
-    stays: 'Fields whose permanent crop carries on: {{total}}.',
-    'own-crop':
-      'Fields last under a crop of your own: {{total}}. Tick them in the list of fields to plan them too.',
+    'no-sound-crop_one':
+      '{{count}} cell stays empty, as every target crop would raise a warning there. Add a crop to fill it.',
+    'no-sound-crop_other':
+      '{{count}} cells stay empty, as every target crop would raise a warning there. Add a crop to fill them.',
+    'no-targets_one': '{{count}} cell stays empty, as its season has no target areas.',
+    'no-targets_other': '{{count}} cells stay empty, as their season has no target areas.',
+    spare_one: '{{count}} cell is not needed for the targets.',
+    spare_other: '{{count}} cells are not needed for the targets.',
+    stays_one: '{{count}} field keeps its permanent crop.',
+    stays_other: '{{count}} fields keep their permanent crop.',
+    'own-crop_one':
+      '{{count}} field was last under a crop of your own. Tick it in the list of fields to plan it too.',
+    'own-crop_other':
+      '{{count}} fields were last under a crop of your own. Tick them in the list of fields to plan them too.',
   },
   whyEmpty: {
     'no-sound-crop': 'No target crop can go here without a warning',

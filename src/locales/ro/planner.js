@@ -53,13 +53,27 @@ export default {
   },
   untouched: {
     title: 'Ce rămâne neschimbat',
-    'no-sound-crop':
-      'Celule în care orice cultură țintă ar da un avertisment: {{total}}. Adăugați o cultură pentru a le completa.',
-    'no-targets': 'Celule dintr-un sezon fără suprafețe țintă: {{total}}.',
-    spare: 'Celule de care țintele nu au nevoie: {{total}}.',
-    stays: 'Parcele pe care continuă cultura permanentă: {{total}}.',
-    'own-crop':
-      'Parcele ocupate ultima dată de o cultură proprie: {{total}}. Bifați-le în lista parcelelor pentru a le planifica.',
+    'no-sound-crop_one':
+      '{{count}} celulă rămâne goală, deoarece orice cultură țintă ar da un avertisment. Adăugați altă cultură.',
+    'no-sound-crop_few':
+      '{{count}} celule rămân goale, deoarece orice cultură țintă ar da un avertisment. Adăugați altă cultură.',
+    'no-sound-crop_other':
+      '{{count}} de celule rămân goale, deoarece orice cultură țintă ar da un avertisment. Adăugați altă cultură.',
+    'no-targets_one': '{{count}} celulă rămâne goală, deoarece sezonul nu are suprafețe țintă.',
+    'no-targets_few': '{{count}} celule rămân goale, deoarece sezonul nu are suprafețe țintă.',
+    'no-targets_other': '{{count}} de celule rămân goale, deoarece sezonul nu are suprafețe țintă.',
+    spare_one: '{{count}} celulă nu este necesară pentru ținte.',
+    spare_few: '{{count}} celule nu sunt necesare pentru ținte.',
+    spare_other: '{{count}} de celule nu sunt necesare pentru ținte.',
+    stays_one: '{{count}} parcelă își păstrează cultura permanentă.',
+    stays_few: '{{count}} parcele își păstrează cultura permanentă.',
+    stays_other: '{{count}} de parcele își păstrează cultura permanentă.',
+    'own-crop_one':
+      '{{count}} parcelă a avut ultima dată o cultură proprie. Bifați-o în lista parcelelor pentru a o planifica.',
+    'own-crop_few':
+      '{{count}} parcele au avut ultima dată o cultură proprie. Bifați-le în lista parcelelor pentru a le planifica.',
+    'own-crop_other':
+      '{{count}} de parcele au avut ultima dată o cultură proprie. Bifați-le în lista parcelelor pentru a le planifica.',
   },
   whyEmpty: {
     'no-sound-crop': 'Orice cultură țintă ar da aici un avertisment',

@@ -25,10 +25,11 @@ export function usePlan(farm, options) {
     };
   }, [farm, options]);
 
+  const working = result?.farm !== farm || result.options !== options;
   return {
     plan: result?.plan,
-    error: result?.error,
+    error: working ? null : result.error,
     years: result?.options.years ?? options.years,
-    working: result?.farm !== farm || result.options !== options,
+    working,
   };
 }

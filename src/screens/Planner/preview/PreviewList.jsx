@@ -63,6 +63,9 @@ const styles = StyleSheet.create({
   header: { gap: space.md, marginBottom: space.md },
   foot: {
     height: space.md,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colours.line,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
     backgroundColor: colours.white,

@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
     textAlign: 'right',
   },
   wrong: { borderColor: colours.alert },
-  slider: { height: TOUCH, marginTop: -space.xs, marginBottom: -space.md },
+  slider: { height: TOUCH, marginVertical: -6 },
 });
