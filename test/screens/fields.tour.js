@@ -109,6 +109,21 @@ tour('fields', async ({ page, app }) => {
   await app.tap('fields.map.enlarge');
   await app.shoot('fields-map');
 
+  // These states are rare on the server, so they are set on the device while it is out of reach.
+  await page.route(/\/(listScenes|documents)/, (route) => route.abort());
+  await app.tap('fields.map.showList');
+  await openField(page, LONG_NAME);
+  await overlays(page).waitFor();
+  await overwrite(page, 'scenes', { id, scenes: [] });
+  for (const status of ['preparing', 'failed']) {
+    await overwrite(page, 'imagery', { id, status });
+    await app.shoot(`ndvi-${status}`);
+  }
+  await overwrite(page, 'imagery', { id, status: 'ready' });
+  await overwrite(page, 'scenes', { id, scenes: scenes.filter(({ cloudPct }) => cloudPct > 60) });
+  await app.shoot('ndvi-all-cloudy');
+  await overwrite(page, 'scenes', { id, scenes });
+
   await setOffline(page, true);
   await page.reload();
   await page.getByTestId('map-ground').waitFor();
@@ -117,15 +132,4 @@ tour('fields', async ({ page, app }) => {
   await app.shoot('ndvi-offline');
   await pickScene(page, sceneAged(scenes, 200));
   await app.shoot('ndvi-available-online');
-
-  // The rest are rare on the server, so they are set on the device while sync is held off.
-  await page.route(/\/(listScenes|getSceneTiles|documents)/, () => {});
-  await setOffline(page, false);
-  await overwrite(page, 'scenes', { id, scenes: scenes.filter(({ cloudPct }) => cloudPct > 60) });
-  await app.shoot('ndvi-all-cloudy');
-  await overwrite(page, 'scenes', { id, scenes: [] });
-  for (const status of ['preparing', 'failed']) {
-    await overwrite(page, 'imagery', { id, status });
-    await app.shoot(`ndvi-${status}`);
-  }
 });
