@@ -129,3 +129,6 @@ export const OPEN_ENDED_NAMES = [
   [/^pajisti permanente\b/, 'permanent-grass'],
   [/^pajisti temporare\b/, 'grass-ley'],
 ];
+
+/** Words that name a crop without telling which of the catalogue's it is. */
+export const BROAD_NAMES = `${WHEAT}|${BARLEY}|${MAIZE}|${BEET}|${BEAN}|grass|clover|jetel|trifoi|детелина`;

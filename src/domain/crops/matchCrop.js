@@ -1,7 +1,7 @@
 import { groupBy } from '../collect.js';
 import { foldText } from '../text.js';
 import { CROP_IDS } from './catalogue.js';
-import { DECLARED_NAMES, NEUTRAL_WORDS, OPEN_ENDED_NAMES } from './declaredNames.js';
+import { BROAD_NAMES, DECLARED_NAMES, NEUTRAL_WORDS, OPEN_ENDED_NAMES } from './declaredNames.js';
 import { CROP_NAMES } from './names/index.js';
 
 // Other signs stay in their word, so that "pea + oats" and "rye?" name no crop.
@@ -49,6 +49,11 @@ export function matchCrop(text) {
   if (crops.length === 1) return crops[0];
   return OPEN_ENDED_NAMES.find(([start]) => start.test(folded))?.[1] ?? null;
 }
+
+const broadNames = new Set(foldText(BROAD_NAMES).split('|'));
+
+/** Whether a text names a crop at all, as "Wheat" does. */
+export const namesACrop = (text) => broadNames.has(foldText(text)) || Boolean(matchCrop(text));
 
 /** Crops that an unmatched text may mean, likeliest first, for the user to choose from. */
 export function likelyCrops(text) {

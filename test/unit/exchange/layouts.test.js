@@ -61,6 +61,10 @@ const LAYOUTS = {
   "a farm program's export": `NAME,FARMNAME,FIELD_ID,FIELDNAME,CropYear,CropType /
     Bob,Home,7,North,2024,RYE / Bob,Home,8,South,2024,PEAS /
     Bob,Home,9,North,2025,OATS / Bob,Home,8,South,2025,RYE`,
+  'a year column beside the seasons': `Field,Year,2024,2025 / North,2019,Rye,Oats /
+    South,2020,Pea,Rye`,
+  'the year of printing under the season': `Harvest year:,2024 / Printed,2026 / Field,Crop /
+    North,Rye / South,Pea / 2025, / North,Oats / South,Rye`,
   'villages before names': `№;Землище;Местност;Площ, дка;2023/2024 г.;2024/2025 г. /
     1;Ясен;North;52,3;ръж;овес / 2;Ясен;South;41;грах;ръж / ;ОБЩО:;;93,3;;`,
 };
@@ -112,6 +116,29 @@ for (const [oddity, [lines, reason]] of Object.entries(WITH_SKIPS))
 test('a million empty rows after the table do not count', async () => {
   const file = await read(`Field,2024,2025 / ${ROWS}${'\n,,'.repeat(1e6)}`);
   assert.deepEqual(cropsByName(file), FARM);
+});
+
+test('crops that fit several of the catalogue still show where the crops are', async () => {
+  for (const lines of [
+    'Field,Rotation 2024,Rotation 2025 / North,Wheat, / South,,Corn',
+    'Field,Year,Grown / North,2024,Wheat / South,2025,Corn',
+  ])
+    assert.deepEqual(cropsByName(await read(lines)), {
+      North: { 2024: 'Wheat' },
+      South: { 2025: 'Corn' },
+    });
+});
+
+test('a row after a gap is no header for holding the word "Paddock" and a year', async () => {
+  const file = await read(
+    'Field,Limed,2025 / North,2019,WW / ,, / Paddock,2020,WW / South,2021,Pea',
+  );
+  assert.deepEqual(Object.keys(cropsByName(file)), ['North', 'Paddock', 'South']);
+});
+
+test('a forgotten year is not taken from the row above', async () => {
+  const file = await read('Field,Year,Crop / North,2024,Rye / North,2025,Oats / A,,Pea / B,,Pea');
+  assert.deepEqual(reasonsOf(file), ['A: no-year', 'B: no-year']);
 });
 
 test('dashes, zeros and spreadsheet errors are empty cells', async () => {

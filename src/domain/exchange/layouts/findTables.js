@@ -1,5 +1,6 @@
 // A sheet is cut into blocks, each a header and its rows. A layout turns a block into a table (see
 // tables/table.js), or into null if it holds no crops.
+import { namesACrop } from '../../crops/matchCrop.js';
 import { filledCount } from '../tables/rows.js';
 import { seasonOf } from '../tables/years.js';
 import { headerIn, seasonCount } from './header.js';
@@ -11,11 +12,21 @@ const LAST_FIRST_HEADER = 100;
 const repeatsSeasons = (cells, { seasonCells }) =>
   seasonCells.length > 0 && seasonCells.every(([column, title]) => cells[column] === title);
 
+/** A field called "Paddock" with a year among its cells is no header, as its crops show. */
+const goesOn = ({ sure, seasonCells }, { cells }, previous) =>
+  sure &&
+  seasonCells.some(([column]) => {
+    const cell = cells[column];
+    return cell && !seasonOf(cell) && (previous.cells.includes(cell) || namesACrop(cell));
+  });
+
 function mayEnd(block, row, previous) {
   const mayBeTitle = !block.sure && block.rows.length < TITLE_ROWS;
   if (seasonOf(row.cells[block.yearColumn])) return mayBeTitle && seasonCount(row.cells) > 1;
   const followsGap = row.place > previous.place + 1 || filledCount(previous.cells) === 1;
-  return followsGap || mayBeTitle || repeatsSeasons(row.cells, block);
+  return (
+    (followsGap && !goesOn(block, row, previous)) || mayBeTitle || repeatsSeasons(row.cells, block)
+  );
 }
 
 function blocksOf(sheet) {

@@ -1,4 +1,4 @@
-import { matchCrop } from '../../crops/matchCrop.js';
+import { namesACrop } from '../../crops/matchCrop.js';
 import { yearColumnOf } from '../tables/columns.js';
 import {
   anyOf,
@@ -22,7 +22,7 @@ function isSecondHeaderRow(titles, cells) {
   const isData = (cell, column) =>
     column < first
       ? cell && titles[column] && !isAsideHeading(cell)
-      : matchCrop(cell) || seasonOf(cell);
+      : namesACrop(cell) || seasonOf(cell);
   const spansColumns = cells.some((cell, column) => cell && column > first && !titles[column]);
   return (
     !cells.some(isData) &&
@@ -65,13 +65,14 @@ export function headerIn(cells, ahead) {
   const headed = yearColumnOf(cells, ahead);
   const titles = withFullYears(cells);
   const seasons = seasonCount(titles);
+  const sure = cells.some(isNameHeading);
+  const isGrid = sure && seasons > 1 && cells.findIndex(isNameHeading) < headed;
   // "Year" may also stand over a row of years.
   const headsARow = () =>
     seasonCount(ahead[0].cells.filter((_, i) => i === headed || !cells[i])) > 1;
-  if (headed >= 0 && filledCount(cells) > 1 && !headsARow())
+  if (headed >= 0 && filledCount(cells) > 1 && !isGrid && !headsARow())
     return { layout: yearsInColumn, yearColumn: headed, sure: true };
 
-  const sure = cells.some(isNameHeading);
   if (seasons > 1 || (sure && titles.some(mentionIn))) return acrossHeader(titles, ahead[0], sure);
 
   const yearColumn = headed < 0 ? unheadedYears(cells, ahead) : -1;

@@ -1,5 +1,11 @@
 import { cropColumn } from '../tables/columns.js';
-import { NAME_RANK, cropRank, isNameHeading, nameRank } from '../tables/headings.js';
+import {
+  NAME_RANK,
+  cropRank,
+  isAsideHeading,
+  isNameHeading,
+  nameRank,
+} from '../tables/headings.js';
 import { fillOmitted, unmerge } from '../tables/rows.js';
 import { holdsCrops, sampleColumn } from '../tables/samples.js';
 import { longTable } from '../tables/table.js';
@@ -18,13 +24,14 @@ export function yearsInColumn(source) {
   const withCrops = others.filter((column) => holdsCrops(rows, column));
   const years = rows.map(({ cells }) => seasonOf(cells[yearColumn])).filter(Boolean);
   const yearsRepeat = new Set(years).size <= years.length * 0.6;
+  const hasAYearTwice = new Set(years).size < years.length;
   const isFilled = (column) => sampleColumn(rows, column).length > 0;
   const withNames = others.filter((column) => isNameHeading(titles[column]) && isFilled(column));
 
   const crop = cropColumn(titles, rows, yearColumn);
   if (crop < 0) {
     // A field may itself be called "Paddock", so its heading alone makes no list of names.
-    const isList = withNames.length > 0 && new Set(years).size < years.length;
+    const isList = withNames.some((column) => hasAYearTwice || column < yearColumn);
     if (withCrops.length === 1 && (yearsRepeat || isList)) return long(withCrops[0]);
     return yearsRepeat ? null : yearsDown(block);
   }
@@ -32,7 +39,9 @@ export function yearsInColumn(source) {
   const mayName = (column) =>
     !withCrops.includes(column) &&
     isFilled(column) &&
-    (column < crop || nameRank(titles[column]) > NAME_RANK.none);
+    (column < crop ||
+      (hasAYearTwice && !isAsideHeading(titles[column])) ||
+      nameRank(titles[column]) > NAME_RANK.none);
   if (others.some(mayName) && withCrops.length < 3) return long(crop);
   const hasSeveral =
     withCrops.length > 2 || others.filter((i) => cropRank(titles[i]) > 1).length > 1;

@@ -1,4 +1,5 @@
 import { groupBy } from '../../collect.js';
+import { namesACrop } from '../../crops/matchCrop.js';
 import { isQuantity } from './cells.js';
 import { anyOf, cropRank, isHarvestDateHeading, kindsIn, yearRank } from './headings.js';
 import { areCodes, areCrops, areFigures, holdsCrops, sampleColumn } from './samples.js';
@@ -48,7 +49,7 @@ export function seasonColumns(titles, rows) {
     if (!mention || anyOf(mention.kinds, 'aside', 'cover', 'date')) return [];
     const texts = sampleColumn(rows, column);
     const hasCrops = areCrops(texts);
-    const isSure = hasCrops || mention.isPlain || mention.kinds.includes('crop');
+    const isSure = hasCrops || mention.isPlain || anyOf(mention.kinds, 'crop', 'use');
     return [{ ...mention, column, texts, hasCrops, isSure }];
   });
   const cropWords = new Set(
@@ -76,9 +77,7 @@ export function unreadColumns({ titles, rows, labels, seasons = [] }, nameColumn
     if (year && !yearsRead.has(year) && !anyOf(kinds, 'field', 'name', 'number')) return true;
     // One word alone may be chance: "Bob" is a Czech crop.
     const isHeadedSo = anyOf(kinds, 'crop', 'cover', 'relative', 'sowing');
-    return (
-      areCrops(texts) && (isHeadedSo || new Set(texts.filter((text) => areCrops([text]))).size > 1)
-    );
+    return areCrops(texts) && (isHeadedSo || new Set(texts.filter(namesACrop)).size > 1);
   }
 
   return labels

@@ -12,10 +12,11 @@ const WORDS = {
   number: 'id no nr number num code ref číslo kód număr cod номер код',
   crop: `crop crops cropping plodina plodiny cultură culturi culturii култура култури културата
     culture cult kultur frucht fruchtart gewas uprawa cultivo`,
+  use: 'use landuse species commodity',
   year: `year years yr y season seasons rok roky sezóna ročník
     an anul ani sezon sezonul campania година години г сезон jahr année campagne jaar`,
   harvest: `harvest harvested h sklizeň sklizně recoltă recoltei recoltare recoltării
-    реколта реколтата прибиране жътва erntejahr`,
+    реколта реколтата прибиране жътва ernte erntejahr récolte`,
   sowing: `sown sowing drilled drilling planted planting autumn
     setí výsevu podzim semănat semănatului toamnă сеитба засяване есен`,
   plan: 'plan planned proposed návrh planificat propus план',
@@ -25,7 +26,7 @@ const WORDS = {
     предходна предшественик`,
   cover:
     'cover catch manure meziplodina meziplodiny secundară acoperire междинна междинни покривна',
-  date: 'date datum data дата',
+  date: 'date printed updated datum vytištěno data дата',
   aside: `yield yields variety varieties area areas ha acres notes note comment comments
     výnos výnosy odrůda odrůdy výměra poznámka poznámky soi soiuri suprafață producție observații
     добив добиви сорт сортове площ дка бележки забележка`,
@@ -89,8 +90,8 @@ export function yearRank(heading) {
 /** How surely a column holds the season's crop, from 0 to 3. */
 export function cropRank(heading) {
   const kinds = kindsIn(heading);
-  if (!kinds.includes('crop') || anyOf(kinds, 'field', ...BESIDE_THE_CROP)) return 0;
-  if (anyOf(kinds, 'number', 'year')) return 1;
+  if (!anyOf(kinds, 'crop', 'use') || anyOf(kinds, 'field', ...BESIDE_THE_CROP)) return 0;
+  if (anyOf(kinds, 'number', 'year', 'use')) return 1;
   return onlyOf(kinds, 'crop', 'name') && !kinds.includes('plan') ? 3 : 2;
 }
 
@@ -109,7 +110,8 @@ export const NAME_RANK = {
 export function nameRank(heading) {
   const kinds = kindsIn(heading);
   const [field, name, number] = ['field', 'name', 'number'].map((kind) => kinds.includes(kind));
-  if (anyOf(kinds, 'crop', ...BESIDE_THE_CROP) || isFarmHeading(heading)) return NAME_RANK.none;
+  if (anyOf(kinds, 'crop', 'use', ...BESIDE_THE_CROP) || isFarmHeading(heading))
+    return NAME_RANK.none;
   if (!field && !name) return number ? NAME_RANK.code : NAME_RANK.none;
   if (anyOf(kinds, 'other', 'sowing'))
     return field && name ? NAME_RANK.nameLike : NAME_RANK.fieldLike;

@@ -1,5 +1,5 @@
 import { groupBy } from '../../collect.js';
-import { matchCrop } from '../../crops/matchCrop.js';
+import { namesACrop } from '../../crops/matchCrop.js';
 import { nameKey } from '../names.js';
 import { isQuantity, saysSomething } from './cells.js';
 import { NAME_RANK, isCoverHeading, isFarmHeading, isTotalLabel } from './headings.js';
@@ -25,7 +25,7 @@ export function readRow(row, table, readCrop) {
   const texts = table.cropsOf(row);
 
   if (texts.every((pair) => isQuantity(pair[1]))) {
-    const isTotal = row.cells.some(isTotalLabel) || (texts.length && matchCrop(name));
+    const isTotal = row.cells.some(isTotalLabel) || (texts.length && namesACrop(name));
     if (isTotal || !saysSomething(name)) return null;
     if (texts.length && table.hasWords) return { name, reason: 'only-figures' };
   }

@@ -32,7 +32,10 @@ function chooseTables(tables) {
   const sharesCrops = ({ texts }) =>
     texts.filter((text) => cropWords.has(text)).length >= texts.length / 2;
   const used = new Set(main.filter(sharesCrops));
-  return { used: [...used], unused: worded.filter((table) => !used.has(table)) };
+  return {
+    used: [...used],
+    unused: worded.filter((table) => !used.has(table) && table.texts.length > 1),
+  };
 }
 
 export async function readSheets(sheets, { nameColumn, onProgress }) {

@@ -20,7 +20,9 @@ export function fillOmitted(rows, column) {
   const given = rows.map(({ cells }) => cells[column]).filter(Boolean);
   const blanks = rows.filter(({ cells }) => !cells[column] && filledCount(cells) > 1).length;
   const isOmitted =
-    blanks > 1 && (blanks >= rows.length * 0.4 || new Set(given).size === given.length);
+    blanks > 1 &&
+    !rows[1].cells[column] &&
+    (blanks >= rows.length * 0.4 || new Set(given).size === given.length);
   return isOmitted ? fillDown(rows, column) : rows;
 }
 

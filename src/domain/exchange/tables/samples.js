@@ -1,4 +1,4 @@
-import { matchCrop } from '../../crops/matchCrop.js';
+import { namesACrop } from '../../crops/matchCrop.js';
 import { isQuantity, saysSomething } from './cells.js';
 
 export const SAMPLE_ROWS = 120;
@@ -24,10 +24,10 @@ export const sampleCrops = ({ rows, cropsOf }) =>
     .flatMap(cropsOf)
     .flatMap(([year, text]) => (year ? [text] : []));
 
-/** The share of the distinct texts that name a catalogue crop. */
+/** The share of the distinct texts that name a crop. */
 export function knownShare(texts) {
   const distinct = [...new Set(texts)];
-  return distinct.filter((text) => matchCrop(text)).length / (distinct.length || 1);
+  return distinct.filter(namesACrop).length / (distinct.length || 1);
 }
 
 export const areCrops = (texts) => knownShare(texts) >= SHARE_OF_A_CROP_COLUMN;
