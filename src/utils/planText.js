@@ -1,8 +1,9 @@
 import { groupBy } from '../domain/collect.js';
 import { i18n } from '../locales/index.js';
 
-// Causes come before their effects.
-const MISS_ORDER = ['no-room', 'already-filled', 'contested', 'takes-rest'];
+// Causes get a sentence for each crop. The rest get one for all the crops that they touch.
+const CAUSES = ['no-room', 'already-filled', 'contested'];
+const SHARED_REASONS = ['takes-rest', 'whole-fields'];
 
 function missTexts({ totals }, format, t) {
   const misses = groupBy(
@@ -16,12 +17,13 @@ function missTexts({ totals }, format, t) {
       reason: excessHa > 0 ? 'over-land' : 'under-land',
       areaHa: Math.abs(excessHa),
     }));
-  const told = [...unbalanced, ...MISS_ORDER.flatMap((reason) => misses.get(reason) ?? [])];
+  const told = [...unbalanced, ...CAUSES.flatMap((reason) => misses.get(reason) ?? [])];
   const alike = groupBy(
     told,
     ({ reason, crop, areaHa }) => `${reason}/${crop}/${format.area(areaHa)}`,
   );
-  const uneven = new Set(misses.get('whole-fields')?.map(({ crop }) => format.crop(crop)));
+  const cropsWith = (reason) =>
+    [...new Set(misses.get(reason).map(({ crop }) => format.crop(crop)))].join(', ');
 
   return [
     ...[...alike.values()].map((seasons) => {
@@ -32,7 +34,9 @@ function missTexts({ totals }, format, t) {
         years: seasons.map(({ year }) => year).join(', '),
       });
     }),
-    ...(uneven.size ? [t('planner.missed.whole-fields', { crops: [...uneven].join(', ') })] : []),
+    ...SHARED_REASONS.filter((reason) => misses.has(reason)).map((reason) =>
+      t(`planner.missed.${reason}`, { crops: cropsWith(reason) }),
+    ),
   ];
 }
 

@@ -1,7 +1,7 @@
 export default {
   use: 'Použít tento plán',
   working: 'Plánuji…',
-  redo: 'Přepracovat stávající plány',
+  redo: 'Přepracovat plány',
   fields: 'Pole k naplánování',
   all: 'Vše',
   none: 'Nic',
@@ -41,8 +41,7 @@ export default {
     'already-filled': '{{crop}} ({{years}}): vyplněné buňky a mladé porosty už zabírají {{area}}.',
     contested:
       '{{crop}} ({{years}}): chybí {{area}}, protože vhodná pole jsou potřeba pro jiné plodiny nebo sezóny.',
-    'takes-rest':
-      '{{crop}} ({{years}}): {{area}} navíc na půdě, kterou ostatní plodiny nemohou využít.',
+    'takes-rest': 'Půdu, kterou ostatní plodiny nemohou využít, dostane: {{crops}}.',
     'whole-fields': '{{crops}}: pole se nedělí a z celých polí cílová výměra nevychází.',
   },
   sound: {

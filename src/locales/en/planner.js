@@ -40,7 +40,7 @@ export default {
       '{{crop}}: filled cells and young stands already give it {{area}} in {{years}}.',
     contested:
       '{{crop}}: {{area}} short in {{years}}, as the fields that suit it are needed for other crops or seasons.',
-    'takes-rest': '{{crop}}: {{area}} extra in {{years}}, on land that the other crops cannot use.',
+    'takes-rest': 'Land that other crops cannot use goes to: {{crops}}.',
     'whole-fields': '{{crops}}: fields are not split, and whole ones do not add up to the target.',
   },
   sound: {

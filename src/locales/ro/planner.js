@@ -1,7 +1,7 @@
 export default {
   use: 'Folosește acest plan',
   working: 'Se planifică…',
-  redo: 'Refă planurile existente',
+  redo: 'Refă planurile',
   fields: 'Parcele de planificat',
   all: 'Toate',
   none: 'Niciuna',
@@ -41,8 +41,7 @@ export default {
       '{{crop}}: celulele completate și culturile perene tinere ocupă deja {{area}} în {{years}}.',
     contested:
       '{{crop}}: lipsesc {{area}} în {{years}}, deoarece parcelele potrivite sunt necesare altor culturi sau sezoane.',
-    'takes-rest':
-      '{{crop}}: {{area}} în plus în {{years}}, pe teren pe care celelalte culturi nu îl pot folosi.',
+    'takes-rest': 'Terenul pe care alte culturi nu îl pot folosi este ocupat de: {{crops}}.',
     'whole-fields': '{{crops}}: parcelele nu se împart, iar cele întregi nu însumează exact ținta.',
   },
   sound: {

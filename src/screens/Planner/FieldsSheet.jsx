@@ -31,8 +31,10 @@ export function FieldsSheet({ fields, ownCrops, isIncluded, onInclude, onClose }
           onChangeText={setQuery}
           style={styles.search}
         />
-        <Chip label={t('planner.all')} onPress={() => onInclude(found, true)} />
-        <Chip label={t('planner.none')} onPress={() => onInclude(found, false)} />
+        <Row>
+          <Chip label={t('planner.all')} onPress={() => onInclude(found, true)} />
+          <Chip label={t('planner.none')} onPress={() => onInclude(found, false)} />
+        </Row>
       </Row>
       <FlatList
         data={found}

@@ -5,15 +5,17 @@ import fc from 'fast-check';
 import {
   checkRotation,
   findingsIfGrown,
+  planRotation,
   suggestCrops,
 } from '../../../src/domain/rotation/index.js';
 import { i18n } from '../../../src/locales/index.js';
 import { createFormat } from '../../../src/utils/format.js';
+import { planTexts } from '../../../src/utils/planText.js';
 import { findingBrief, findingText, reasonsText } from '../../../src/utils/rotationText.js';
 import { anyCrop, anyFarm, farmOf } from './farms.js';
 
-const formatIn = (language) =>
-  createFormat({ language, areaUnit: 'ha', t: i18n.getFixedT(language) });
+const formatIn = (language, areaUnit = 'ha') =>
+  createFormat({ language, areaUnit, t: i18n.getFixedT(language) });
 
 test('a finding says what clashes, why it matters and when the crop may return', () => {
   const [finding] = checkRotation(farmOf(['rape wheat rape']));
@@ -29,6 +31,18 @@ test("the user's own crop name stays text", () => {
     farmOf([`${name} rape`], { ownCrops: { [name]: { like: 'winter-rape' } } }),
   );
   assert.ok(findingText(finding, formatIn('en')).startsWith(`${name} in 2025`));
+});
+
+test("a plan's misses and gaps are told in the account's unit", async () => {
+  const farm = farmOf(['barley', 'rape', 'rape wheat wheat', 'Pigs']);
+  const targets = { 2027: { 'winter-rape': 29, 'winter-wheat': 1 } };
+  const plan = await planRotation(farm, { years: [2027], targets });
+  const { missed, untouched } = planTexts(plan, 0, formatIn('en', 'ac'));
+  assert.equal(missed[0], 'Oilseed rape: only 24.7\u00a0ac can take it in 2027 without a warning.');
+  assert.match(
+    untouched.join(' '),
+    /^1 cell stays empty, .* 1 field was last under a crop of your own/,
+  );
 });
 
 for (const language of LANGUAGES)

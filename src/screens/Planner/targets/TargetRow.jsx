@@ -68,7 +68,7 @@ export function TargetRow({ crop, targetHa, plannedHa, landHa, onChange }) {
         </AppText>
       </Row>
       {isWrong && (
-        <AppText kind="small" role="alert" colour={colours.red}>
+        <AppText kind="small" role="alert" colour={colours.red} style={styles.error}>
           {t('planner.notAnArea', { example: format.number(12.5, 1) })}
         </AppText>
       )}
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
     textAlign: 'right',
   },
   wrong: { borderColor: colours.alert },
+  error: { marginTop: space.xs },
   slider: { height: TOUCH, marginVertical: -6 },
 });
