@@ -48,7 +48,7 @@ tour('refused changes', async ({ page, app }) => {
   await app.tap('common.retry');
   await app.shoot('refused-loading');
   await (await held).fallback();
-  await page.getByText(app.t('account.errors.refused')).waitFor();
+  await page.getByText(app.t('account.refused.again')).waitFor();
   await app.shoot('refused-failed');
 
   const take = app.t('account.refused.take');

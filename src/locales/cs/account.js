@@ -60,6 +60,7 @@ export default {
       photos: 'Fotografie',
       messages: 'Zpráva podpoře',
     },
+    again: 'Server změny znovu odmítl. Zůstávají v tomto telefonu.',
   },
   signOut: {
     label: 'Odhlásit se',
@@ -75,7 +76,6 @@ export default {
     confirm: 'Smazat vše',
   },
   errors: {
-    refused: 'Server změny znovu odmítl. Zůstávají v tomto telefonu.',
     'no-access':
       'Tento účet je na serveru uzavřen. Pokud jste ho začali mazat, dokončete to volbou Smazat účet.',
   },

@@ -52,6 +52,7 @@ export default {
       photos: 'Photo',
       messages: 'Message to support',
     },
+    again: 'The server refused again. Your changes are still on this phone.',
   },
   signOut: {
     label: 'Sign out',
@@ -67,7 +68,6 @@ export default {
     confirm: 'Delete everything',
   },
   errors: {
-    refused: 'The server refused again. Your changes are still on this phone.',
     'no-access':
       'This account is closed on the server. If you began to delete it, choose Delete account again to finish.',
   },

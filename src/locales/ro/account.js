@@ -56,6 +56,7 @@ export default {
       photos: 'Fotografie',
       messages: 'Mesaj către asistență',
     },
+    again: 'Serverul a refuzat din nou. Modificările rămân pe acest telefon.',
   },
   signOut: {
     label: 'Deconectare',
@@ -72,7 +73,6 @@ export default {
     confirm: 'Ștergeți tot',
   },
   errors: {
-    refused: 'Serverul a refuzat din nou. Modificările rămân pe acest telefon.',
     'no-access':
       'Acest cont este închis pe server. Dacă ați început să îl ștergeți, alegeți din nou „Ștergeți contul” pentru a termina.',
   },

@@ -1,4 +1,5 @@
 import { LIMITS } from '@fieldturn/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import {
@@ -75,6 +76,7 @@ export function RefusedChangesScreen() {
   const { sync } = useWorkspace();
   const { refused } = useUnsentWork();
   const [retry, retrying] = useAction(sync.retryRefused, 'account');
+  const [retried, setRetried] = useState(false);
   const title = t('account.refused.title');
 
   if (retrying || !refused.length)
@@ -89,13 +91,22 @@ export function RefusedChangesScreen() {
     );
 
   return (
-    <Screen title={title} footer={<Button icon="sync" label={t('common.retry')} onPress={retry} />}>
+    <Screen
+      title={title}
+      footer={
+        <Button icon="sync" label={t('common.retry')} onPress={() => retry().then(setRetried)} />
+      }
+    >
       <FlatList
         data={refused}
         keyExtractor={({ collection, record }) => `${collection}/${record.id}`}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <Notice tone="caution" text={t('account.refused.why', { limit: LIMITS.fields })} />
+          retried ? (
+            <Notice tone="fault" text={t('account.refused.again')} />
+          ) : (
+            <Notice tone="caution" text={t('account.refused.why', { limit: LIMITS.fields })} />
+          )
         }
         renderItem={({ item }) => <ChangeCard change={item} />}
       />

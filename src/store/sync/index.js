@@ -1,12 +1,11 @@
 import { SYNCED_COLLECTIONS } from '@fieldturn/contract';
-import { codedError } from '../../domain/codedError.js';
 import { markRefusedDirty, takeServerCopy } from './conflicts.js';
 import { forgetPastDeletions } from './deletions.js';
 import { releaseOrphans } from './orphans.js';
 import { forgetCursors, pull } from './pull.js';
 import { push } from './push.js';
 import { createScheduler } from './scheduler.js';
-import { hasDirty, unsentWork } from './unsent.js';
+import { hasDirty } from './unsent.js';
 
 const LAST_SYNC = 'sync-last';
 
@@ -59,12 +58,11 @@ export function createSync({ records, server, photoUploads, sceneCache, now = Da
       return outcome;
     },
 
-    /** Sends the refused changes once more, and rejects unless all got through. */
+    /** Sends the refused changes once more. */
     async retryRefused() {
       await records.transact(markRefusedDirty);
       const { failure } = await scheduler.run();
       if (failure) throw failure;
-      if (unsentWork(records.getState()).refused.length) throw codedError('refused');
     },
 
     /** Gives up a refused change, `{ collection, record }`, for what the server has. */

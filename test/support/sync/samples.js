@@ -5,8 +5,8 @@ export const BOUNDARY = {
   coordinates: [
     [
       [15, 50],
-      [15.01, 50],
-      [15.01, 50.01],
+      [15.001, 50],
+      [15.001, 50.001],
       [15, 50],
     ],
   ],
@@ -15,7 +15,7 @@ export const BOUNDARY = {
 /** The own keys of one valid record of each synced collection. */
 export const SAMPLES = {
   settings: { language: null, areaUnit: 'ha', tempUnit: 'C' },
-  fields: { name: 'Long Acre', boundary: BOUNDARY, areaHa: 39.7, createdAt },
+  fields: { name: 'Long Acre', boundary: BOUNDARY, areaHa: 0.4, createdAt },
   seasons: {
     fieldId: 'field',
     year: 2027,

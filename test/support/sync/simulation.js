@@ -38,6 +38,7 @@ function chooseEdit(tables, { pick, uid, mark }) {
  * Three devices, with clocks an hour apart, edit and sync over a network that delays, reorders
  * and loses messages, and lose power in mid-write. Then all sync in peace, and the ledger is
  * checked. Gives the number of each kind of event. With no `server`, one in memory is used.
+ * A seed repeats its run only while `setTimeout` is mocked, since sync also starts itself.
  */
 export async function simulate({ seed, steps = 1500, uid = 'farmer', server }) {
   const random = randomLcg((seed * 0.6180339887) % 1);

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { mock, test } from 'node:test';
 import { simulate } from '../../support/sync/simulation.js';
+
+mock.timers.enable({ apis: ['setTimeout'] });
 
 test('three devices end equal and lose no edit, whatever the network and the clocks do', async () => {
   for (let seed = 1; seed <= 25; seed += 1)
