@@ -48,6 +48,14 @@ test('the picture is clipped to the field, lies true on a map, and shows cloud a
   assert.equal(colourAt(9.5, 30), 'clear');
 });
 
+test('dates of pure cloud are all hidden, whatever came between them', async () => {
+  const items = [9, 4, 8].map((scl, i) => makeItem({ scl, date: `2021-06-1${i}` }));
+  assert.deepEqual(
+    (await computeOver(items)).scenes.map((scene) => colourReader(scene, GRID)(30, 30)),
+    [HIDDEN_PIXEL_COLOUR, ndviColour(0.8), HIDDEN_PIXEL_COLOUR],
+  );
+});
+
 test('10,000 ha of pure noise fits a function’s memory and Firestore’s documents', async () => {
   const grid = { ...GRID, width: 1024, height: 1024 };
   const random = randomLcg(1);

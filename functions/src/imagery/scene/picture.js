@@ -6,7 +6,7 @@ import { approximate, planWarp, warp } from '../raster/warp.js';
 import { paletteEncoder } from './png.js';
 
 // Maps blur an overlay as they enlarge it, so a small field gets several pixels for each real one.
-const LONG_SIDE = { least: 160, most: 2048 };
+const LONG_SIDE = { least: 128, most: 2048 };
 
 const HIDDEN = 1;
 const FIRST_SHADE = 2;
@@ -68,8 +68,12 @@ export function createPainter({ rings, bounds, grid, spans }) {
   );
   const rim = rimOf(grid, spans);
 
-  return (ndvi) => {
+  function paint(ndvi) {
     const rows = warp(plan, shade(ndvi, spans, rim), grid.width, borrowRows(stride * height));
     return encode(rows, width, height);
-  };
+  }
+
+  // Many of a year's dates are all cloud, and those share one picture.
+  let allHidden;
+  return (ndvi, seenCount) => (seenCount ? paint(ndvi) : (allHidden ??= paint(ndvi)));
 }

@@ -64,6 +64,6 @@ export function sceneFrom({ footprint, ndvi, missing, isSample }) {
     ...findZones(ndvi, mean, footprint),
     isPartial: missing > 0,
     isSample,
-    png: footprint.paint(ndvi),
+    png: footprint.paint(ndvi, seen),
   };
 }
