@@ -65,7 +65,7 @@ export function PickerField({
           style={[styles.box, styles.picker, !!notes.error && styles.wrong]}
         >
           {leading}
-          <AppText muted={!value} numberOfLines={2} style={styles.value}>
+          <AppText muted={!value} style={styles.value}>
             {value || placeholder}
           </AppText>
           <Icon name={icon} colour={colours.muted} />

@@ -9,6 +9,8 @@ import { AppText } from './AppText.jsx';
 import { HeaderButton } from './IconButton.jsx';
 import { Fill } from './Row.jsx';
 
+const LONG_TITLE = 28;
+
 /**
  * The forest header over a screen, clear of the system bars and the keyboard. Outside the tabs
  * it has a back button, unless `leading` replaces it. `footer` stays in view.
@@ -27,10 +29,9 @@ export function Screen({ title, leading, actions, footer, children }) {
       <View style={[styles.header, { paddingTop: insets.top, minHeight: insets.top + 56 }]}>
         {leading || back}
         <AppText
-          kind="title"
+          kind={title.length > LONG_TITLE ? 'strong' : 'title'}
           role="heading"
           colour={colours.lime}
-          numberOfLines={2}
           maxFontSizeMultiplier={1.3}
           style={styles.title}
         >

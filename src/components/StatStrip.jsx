@@ -1,21 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { colours, radii, space } from '../constants/theme.js';
 import { AppText } from './AppText.jsx';
-import { Fill, Row } from './Row.jsx';
+import { Row } from './Row.jsx';
+
+const LONGEST_WORD = 84;
 
 /** A few figures side by side: `[{ value, label }]`. */
 export function StatStrip({ stats }) {
+  const size = { flexGrow: 1, flexBasis: LONGEST_WORD * useWindowDimensions().fontScale };
   return (
-    <Row style={styles.strip}>
+    <Row wrap style={styles.strip}>
       {stats.map(({ value, label }) => (
-        <Fill key={label} accessible role="group" aria-label={`${label}: ${value}`}>
+        <View key={label} style={size} accessible role="group" aria-label={`${label}: ${value}`}>
           <AppText kind="heading" centred>
             {value}
           </AppText>
           <AppText kind="caption" muted centred>
             {label}
           </AppText>
-        </Fill>
+        </View>
       ))}
     </Row>
   );

@@ -37,7 +37,10 @@ export const recordsOf = (page, collection) =>
     collection,
   );
 
-/** Airplane mode. The app's own files still load, as they do from a phone's disk. */
+/**
+ * Airplane mode. The app's own files still load, as they do from a phone's disk. Chromium keeps a
+ * page that was loaded that way off the emulators until it is loaded again online.
+ */
 export async function setOffline(page, offline) {
   const appFiles = `${APP_URL}/**`;
   if (offline)

@@ -51,6 +51,6 @@ export function ChoiceSheet({ options, value, onPick, ...sheet }) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: space.lg, marginBottom: space.sm },
+  search: { marginHorizontal: space.lg, marginVertical: space.sm },
   list: { paddingBottom: space.lg },
 });
