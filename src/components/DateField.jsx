@@ -4,6 +4,7 @@ import { colours } from '../constants/theme.js';
 import { useServices } from '../store/context.js';
 import { useFormat } from '../store/format.js';
 import { useToday } from '../store/today.js';
+import { Button } from './Button.jsx';
 import { PickerField } from './FormField.jsx';
 import { IconButton } from './IconButton.jsx';
 
@@ -45,6 +46,9 @@ export function DateField({ label, value, startAt, onChange, ...notes }) {
           value={value ?? startAt ?? today}
           language={format.language}
           onPick={pick}
+          renderConfirm={(confirm) => (
+            <Button kind="second" label={t('common.done')} onPress={confirm} />
+          )}
           onDismiss={() => setPicking(false)}
         />
       )}

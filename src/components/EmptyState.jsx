@@ -1,7 +1,8 @@
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colours, radii, space } from '../constants/theme.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
+import { Spinner } from './Spinner.jsx';
 
 /** An empty, failed or, with `busy`, loading screen. Its buttons are children. */
 export function EmptyState({ icon, busy, title, text, children }) {
@@ -9,7 +10,7 @@ export function EmptyState({ icon, busy, title, text, children }) {
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={styles.halo}>
         {busy ? (
-          <ActivityIndicator aria-label={title} size="large" color={colours.green} />
+          <Spinner label={title} size="large" />
         ) : (
           <Icon name={icon} size={56} colour={colours.green} />
         )}

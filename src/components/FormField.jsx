@@ -4,9 +4,11 @@ import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 import { Row } from './Row.jsx';
 import { Touchable } from './Touchable.jsx';
+import { useAnnouncement } from './useAnnouncement.js';
 
 /** A label above a control, and its error or hint under it. */
 export function FormField({ label, error, hint, children }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText kind="label">{label}</AppText>

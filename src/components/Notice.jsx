@@ -3,6 +3,7 @@ import { radii, space, tones } from '../constants/theme.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 import { Row } from './Row.jsx';
+import { useAnnouncement } from './useAnnouncement.js';
 
 const ICONS = {
   good: 'checkmark-circle',
@@ -14,6 +15,7 @@ const ICONS = {
 /** A sentence on a tinted ground, with any buttons as children. `strip` spans the screen. */
 export function Notice({ text, tone = 'neutral', icon = ICONS[tone], strip, children }) {
   const { colour, wash } = tones[tone];
+  useAnnouncement(tone === 'fault' && text);
   return (
     <View
       role={tone === 'fault' ? 'alert' : undefined}

@@ -4,7 +4,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, colours, space } from '../constants/theme.js';
+import { centredColumn, colours, space } from '../constants/theme.js';
 import { AppText } from './AppText.jsx';
 import { HeaderButton } from './IconButton.jsx';
 import { Fill } from './Row.jsx';
@@ -20,12 +20,17 @@ export function Screen({ title, leading, actions, footer, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = inTabs ? 0 : insets.bottom;
   const back = !inTabs && (
     <HeaderButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       <View style={[styles.header, { paddingTop: insets.top, minHeight: insets.top + 56 }]}>
         {leading || back}
         <AppText
@@ -39,7 +44,7 @@ export function Screen({ title, leading, actions, footer, children }) {
         </AppText>
         {actions}
       </View>
-      <Fill style={{ marginBottom: inTabs ? 0 : insets.bottom }}>
+      <Fill style={{ marginBottom: bottomInset }}>
         <Fill>{children}</Fill>
         {footer && (
           <View style={styles.footer}>
@@ -72,9 +77,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingHorizontal: space.md, paddingVertical: space.xs },
   column: {
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...centredColumn,
     gap: space.lg,
     padding: space.lg,
   },

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { TOUCH, colours, fonts, radii, space } from '../constants/theme.js';
@@ -7,6 +8,15 @@ import { Row } from './Row.jsx';
 
 export function SearchBox({ label, value, onChangeText, style, ...input }) {
   const { t } = useTranslation();
+  // In a sheet `value` arrives one commit late, and a phone would undo each letter meanwhile.
+  const [{ given, text }, setTyped] = useState({ given: value, text: value });
+  if (given !== value) setTyped({ given: value, text: value });
+
+  function type(typed) {
+    setTyped({ given, text: typed });
+    onChangeText(typed);
+  }
+
   return (
     <Row style={[styles.box, style]}>
       <Icon name="search" size={18} colour={colours.muted} />
@@ -14,8 +24,8 @@ export function SearchBox({ label, value, onChangeText, style, ...input }) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colours.muted}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={type}
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}

@@ -13,12 +13,16 @@ export const confirmDiscard = () =>
   });
 
 /** Asks before a screen with unsaved work is left. Call the result first to leave after saving. */
-export function useLeaveGuard(unsaved) {
+export function useLeaveGuard(unsaved, onDiscard) {
   const navigation = useNavigation();
   const released = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (released.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!released.current) {
+      if (!(await confirmDiscard())) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return () => {

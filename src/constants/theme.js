@@ -58,3 +58,4 @@ export const shadows = {
 export const TOUCH = 44;
 /** Forms and sheets stop growing here, so that a tablet keeps lines readable. */
 export const CONTENT_WIDTH = 640;
+export const centredColumn = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' };

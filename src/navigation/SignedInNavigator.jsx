@@ -16,6 +16,8 @@ import { TabNavigator } from './TabNavigator.jsx';
 import { useLanguage } from './useLanguage.js';
 
 const Stack = createNativeStackNavigator();
+// From iOS 26 on, a swipe anywhere would go back, over sliders and maps too.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function SignedInNavigator() {
   const { language: chosen, areaUnit } = useSettings();
@@ -34,7 +36,7 @@ export function SignedInNavigator() {
     <FormatContext value={format}>
       <NavigationContainer documentTitle={{ enabled: false }}>
         <OverlayHost>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={STACK_OPTIONS}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             {Object.entries(STACK_SCREENS).map(([name, component]) => (
               <Stack.Screen key={name} name={name} component={component} />

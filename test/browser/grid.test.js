@@ -255,3 +255,14 @@ test('a save that fails is shown, and the cell keeps what it had', async ({ page
   await expect(page.getByRole('alert')).toContainText('Not saved');
   await expectCell(page, 'Long Acre', 2028, 'empty');
 });
+
+test('a history that is open says so when its field is deleted elsewhere', async ({ page }) => {
+  await openGrid(page, { fieldCount: 1 });
+  await page.getByTestId('grid').getByText('Long Acre').click();
+  await page.evaluate(() =>
+    window.fieldturn.session
+      .getState()
+      .workspace.records.transact((tx) => tx.purge('fields', tx.tables.fields.all()[0].id)),
+  );
+  await expect(page.getByText('This field has been deleted.')).toBeVisible();
+});

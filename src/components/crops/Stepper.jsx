@@ -14,16 +14,16 @@ export function Stepper({ label, detail, value, text = value, min, max, onChange
       <IconButton
         icon="remove-circle-outline"
         size={30}
+        accessibilityHint={String(text)}
         label={t('crops.less', { name: label })}
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText kind="heading" aria-live="polite">
-        {text}
-      </AppText>
+      <AppText kind="heading">{text}</AppText>
       <IconButton
         icon="add-circle-outline"
         size={30}
+        accessibilityHint={String(text)}
         label={t('crops.more', { name: label })}
         disabled={value >= max}
         onPress={() => onChange(value + 1)}

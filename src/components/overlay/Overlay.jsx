@@ -1,8 +1,8 @@
-import { useEffect, useId, useLayoutEffect } from 'react';
+import { useId, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { create } from 'zustand';
-import { useServices } from '../../store/context.js';
 import { Fill } from '../Row.jsx';
+import { useBackButton } from '../useBackButton.js';
 
 // Sheets and dialogs are plain views above the app. iOS cannot show one native modal while
 // another, or a system picker, is opening or closing.
@@ -26,17 +26,9 @@ export function Overlay({ children, onClose }) {
 }
 
 export function OverlayHost({ children }) {
-  const { onBack } = useServices();
   const layers = [...useLayers((state) => state.layers).values()];
   const top = layers.at(-1);
-
-  useEffect(() => {
-    if (!top) return;
-    return onBack(() => {
-      top.onClose();
-      return true;
-    });
-  }, [onBack, top]);
+  useBackButton(top?.onClose);
 
   return (
     <>

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, colours, radii, space } from '../../constants/theme.js';
+import { centredColumn, colours, radii, space } from '../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
 import { IconButton } from '../IconButton.jsx';
 import { Fill, Row } from '../Row.jsx';
@@ -33,6 +33,7 @@ function SheetPanel({ title, subtitle, tall, footer, onClose, children }) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.stage, { paddingTop: insets.top + space.md }]}
     >
       <Scrim onPress={onClose} />
@@ -78,9 +79,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   panel: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...centredColumn,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colours.page,

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, colours, radii, shadows, space } from '../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
 import { IconButton } from '../IconButton.jsx';
 import { Row } from '../Row.jsx';
+import { useAnnouncement } from '../useAnnouncement.js';
 import { hideToast, useFeedback } from './feedback.js';
 
 const SHOWN_MS = 3500;
@@ -16,10 +17,10 @@ export function Toast() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const toast = useFeedback((state) => state.toast);
+  useAnnouncement(toast?.text);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = toast.fault ? undefined : setTimeout(hideToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);

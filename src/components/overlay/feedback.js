@@ -10,7 +10,7 @@ export function confirm(question) {
       useFeedback.setState({ question: null });
       resolve(agreed);
     }
-    useFeedback.setState({ question: { ...question, answer } });
+    useFeedback.setState({ question: { ...question, answer }, toast: null });
   });
 }
 

@@ -5,7 +5,7 @@ const fiveDecimals = (degrees) => Number(degrees.toFixed(5)).toFixed(5);
 export const coordinatesText = ({ lat, lon }, separator = ', ') =>
   [lat, lon].map(fiveDecimals).join(separator);
 
-export const mapLink = (note) =>
+const mapLink = (note) =>
   `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(coordinatesText(note, ','))}`;
 
 export function shareText(note, fieldName) {

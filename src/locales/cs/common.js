@@ -46,4 +46,5 @@ export default {
     'location-denied': 'Poloha není pro Fieldturn v nastavení telefonu povolena.',
     'no-fix': 'Polohu GPS se nepodařilo zjistit. Zkuste to venku, nebo použijte mapu.',
   },
+  done: 'Hotovo',
 };

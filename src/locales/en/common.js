@@ -47,4 +47,5 @@ export default {
     'location-denied': "Location is not allowed for Fieldturn in the phone's settings.",
     'no-fix': 'No GPS position was found. Try again in the open, or use the map.',
   },
+  done: 'Done',
 };

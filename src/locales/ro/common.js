@@ -47,4 +47,5 @@ export default {
     'location-denied': 'Localizarea nu este permisă pentru Fieldturn în setările telefonului.',
     'no-fix': 'Nu s-a găsit poziția GPS. Încercați în aer liber sau folosiți harta.',
   },
+  done: 'Gata',
 };

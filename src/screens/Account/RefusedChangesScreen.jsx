@@ -12,7 +12,7 @@ import {
   confirm,
   useAction,
 } from '../../components/index.js';
-import { CONTENT_WIDTH, space } from '../../constants/theme.js';
+import { centredColumn, space } from '../../constants/theme.js';
 import { useRecords, useWorkspace } from '../../store/context.js';
 import { useFormat } from '../../store/format.js';
 import { useUnsentWork } from '../../store/sync/hooks.js';
@@ -116,9 +116,7 @@ export function RefusedChangesScreen() {
 
 const styles = StyleSheet.create({
   list: {
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...centredColumn,
     gap: space.md,
     padding: space.lg,
   },

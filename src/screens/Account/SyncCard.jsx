@@ -1,7 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText, Card, Fill, Icon, IconButton, ListRow, Row } from '../../components/index.js';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Card,
+  Fill,
+  Icon,
+  IconButton,
+  ListRow,
+  Row,
+  Spinner,
+} from '../../components/index.js';
 import { TOUCH, colours, radii, space } from '../../constants/theme.js';
 import { useOnline, useWorkspace } from '../../store/context.js';
 import { useFormat } from '../../store/format.js';
@@ -52,7 +61,7 @@ function StatusRow({ unsent }) {
     >
       <View style={styles.action}>
         {running ? (
-          <ActivityIndicator aria-label={t('account.sync.running')} color={colours.green} />
+          <Spinner label={t('account.sync.running')} />
         ) : (
           <IconButton icon="sync" label={t('account.sync.now')} onPress={sync.run} />
         )}

@@ -1,13 +1,14 @@
 import { CODE_MINUTES, codeSchema } from '@fieldturn/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Notice, TextField } from '../../components/index.js';
+import { AppText, Button, Notice, TextField, useBackButton } from '../../components/index.js';
 import { useServices } from '../../store/context.js';
 import { errorText } from '../../utils/errorText.js';
 import { useSingleInputForm } from './useSingleInputForm.js';
 
 export function CodeForm({ email, onChangeEmail }) {
   const { t, i18n } = useTranslation();
+  useBackButton(onChangeEmail);
   const { auth } = useServices();
   const form = useSingleInputForm({
     schema: codeSchema,

@@ -9,7 +9,7 @@ import {
   FloatingButton,
   Screen,
 } from '../../components/index.js';
-import { CONTENT_WIDTH, space } from '../../constants/theme.js';
+import { centredColumn, space } from '../../constants/theme.js';
 import { ANY, filterNotes, newestFirst } from '../../domain/notes/list.js';
 import { useRecords } from '../../store/context.js';
 import { useSyncRefresh } from '../../store/sync/hooks.js';
@@ -86,9 +86,7 @@ export function NotesScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   column: {
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...centredColumn,
     paddingHorizontal: space.lg,
   },
   list: { paddingBottom: FLOATING_CLEARANCE },

@@ -109,7 +109,7 @@ export function FieldHistoryScreen({ route }) {
   const { t } = useTranslation();
   const row = useGridRow(route.params.fieldId);
   return (
-    <Screen title={row?.field.name} actions={<UndoButtons />}>
+    <Screen title={row?.field.name ?? t('crops.rotation')} actions={<UndoButtons />}>
       {row ? <History row={row} /> : <Notice strip text={t('common.errors.field-gone')} />}
     </Screen>
   );

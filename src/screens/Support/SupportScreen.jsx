@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState, Notice, Screen } from '../../components/index.js';
-import { CONTENT_WIDTH, space } from '../../constants/theme.js';
+import { centredColumn, space } from '../../constants/theme.js';
 import { useOnline } from '../../store/context.js';
 import { useChat } from '../../store/support/useChat.js';
 import { Bubble } from './Bubble.jsx';
@@ -47,9 +47,7 @@ export function SupportScreen() {
 
 const styles = StyleSheet.create({
   messages: {
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...centredColumn,
     gap: space.md,
     padding: space.lg,
   },

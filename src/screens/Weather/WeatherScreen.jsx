@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, ChoiceSheet, EmptyState, PickerField, Screen } from '../../components/index.js';
-import { CONTENT_WIDTH, space } from '../../constants/theme.js';
+import { centredColumn, space } from '../../constants/theme.js';
 import { useRecords } from '../../store/context.js';
 import { useFormat, useSortedFields } from '../../store/format.js';
 import { lastVisitedFieldId } from '../../store/weather/forecasts.js';
@@ -66,9 +66,7 @@ export function WeatherScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   picker: {
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...centredColumn,
     paddingHorizontal: space.lg,
     paddingTop: space.md,
     paddingBottom: space.sm,

@@ -1,8 +1,16 @@
 import { LIMITS } from '@fieldturn/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Button, FormField, Notice, Row, Touchable, attempt } from '../../../components/index.js';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  FormField,
+  Notice,
+  Row,
+  Touchable,
+  attempt,
+  Spinner,
+} from '../../../components/index.js';
 import { colours } from '../../../constants/theme.js';
 import { useServices } from '../../../store/context.js';
 import { errorText } from '../../../utils/errorText.js';
@@ -34,7 +42,7 @@ export function NotePhotos({ form: { noteId, photos, removePhoto }, sources }) {
           ))}
           {busy && (
             <PictureFrame style={styles.tile}>
-              <ActivityIndicator aria-label={t('notes.preparing')} color={colours.green} />
+              <Spinner label={t('notes.preparing')} />
             </PictureFrame>
           )}
         </Row>

@@ -1,6 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
-import { attempt, confirmDiscard } from '../../../components/index.js';
+import { attempt, useLeaveGuard } from '../../../components/index.js';
 import { useWorkspace } from '../../../store/context.js';
 import { discardDraft, keepDraft } from '../../../store/noteDrafts.js';
 
@@ -23,13 +23,9 @@ export function useKeptDraft({ noteId, opened, values, added, removedIds }, unsa
     (unsaved ? keepDraft : discardDraft)(workspace, draft).catch(() => {});
   }, [workspace, draft, unsaved]);
 
-  usePreventRemove(unsaved, async ({ data }) => {
-    if (!ended.current) {
-      if (!(await confirmDiscard())) return;
-      ended.current = true;
-      await attempt(() => discardDraft(workspace, draft));
-    }
-    navigation.dispatch(data.action);
+  const allowLeaving = useLeaveGuard(unsaved, () => {
+    ended.current = true;
+    return attempt(() => discardDraft(workspace, draft));
   });
 
   return async function finish(store, changes) {
@@ -40,6 +36,7 @@ export function useKeptDraft({ noteId, opened, values, added, removedIds }, unsa
       ended.current = false;
       throw error;
     }
+    allowLeaving();
     navigation.goBack();
   };
 }

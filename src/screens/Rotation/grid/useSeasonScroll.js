@@ -17,7 +17,15 @@ export function useSeasonScroll({ years, columns, cellWidth, scrolls }) {
     scrollX.setValue(start);
     scroller.current?.scrollTo({ x: start, animated: false });
   }, [start, scrollX]);
+
   useLayoutEffect(toStart, [toStart]);
+
+  // Android scrolls before it widens the content, and so stays at the left edge.
+  const contentWidth = useRef(0);
+  function onContentSizeChange(width) {
+    if (width !== contentWidth.current) requestAnimationFrame(toStart);
+    contentWidth.current = width;
+  }
 
   useLayoutEffect(() => {
     const id = scrollX.addListener(({ value }) => (offset.current = value));
@@ -40,6 +48,11 @@ export function useSeasonScroll({ years, columns, cellWidth, scrolls }) {
   return {
     pin: useMemo(() => ({ transform: [{ translateX: scrollX }] }), [scrollX]),
     yearsOnScreen,
-    scrollerProps: { ref: scroller, contentOffset: { x: start, y: 0 }, onScroll },
+    scrollerProps: {
+      ref: scroller,
+      contentOffset: { x: start, y: 0 },
+      onScroll,
+      onContentSizeChange,
+    },
   };
 }
