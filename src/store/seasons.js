@@ -8,12 +8,12 @@ const contentOf = (season) => Object.fromEntries(CELL_KEYS.map((key) => [key, se
 export const sameContent = (a, b) => CELL_KEYS.every((key) => a[key] === b[key]);
 
 export function readCell(tx, { fieldId, year }) {
-  const season = tx.stored('seasons', seasonId(fieldId, year));
-  return { fieldId, year, ...contentOf(season && !season.deletedAt ? season : EMPTY_CELL) };
+  const id = seasonId(fieldId, year);
+  const season = tx.stored('seasons', id);
+  return { id, fieldId, year, ...contentOf(season && !season.deletedAt ? season : EMPTY_CELL) };
 }
 
-export const writeCell = (tx, cell) =>
-  tx.save('seasons', { ...cell, id: seasonId(cell.fieldId, cell.year) });
+export const writeCell = (tx, cell) => tx.save('seasons', cell);
 
 /**
  * Changes one cell of the grid: `{ fieldId, year }` with any of crop, sowingDate, harvestDate and
@@ -23,7 +23,7 @@ export const writeCell = (tx, cell) =>
 export function saveCell(tx, changes, today) {
   const before = readCell(tx, changes);
   const sameCrop = changes.crop === undefined || changes.crop === before.crop;
-  const after = { ...(sameCrop ? before : { ...EMPTY_CELL, isPlan: true }), ...changes };
+  const after = { ...(sameCrop ? before : { ...EMPTY_CELL, isPlan: true }), ...changes, id: before.id };
   if (after.year !== yearOf(today)) after.isPlan = after.year > yearOf(today);
   if (!after.crop) Object.assign(after, EMPTY_CELL);
   if (sameContent(before, after)) return null;
