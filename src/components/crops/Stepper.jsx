@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Fill, IconButton, Row } from '../index.js';
+import { AppText, Fill, IconButton, Row, useAnnouncement } from '../index.js';
 
 export function Stepper({ label, detail, value, text = value, min, max, onChange }) {
   const { t } = useTranslation();
+  useAnnouncement(`${label}: ${text}`);
   return (
     <Row>
       <Fill>
@@ -14,7 +15,6 @@ export function Stepper({ label, detail, value, text = value, min, max, onChange
       <IconButton
         icon="remove-circle-outline"
         size={30}
-        accessibilityHint={String(text)}
         label={t('crops.less', { name: label })}
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
@@ -23,7 +23,6 @@ export function Stepper({ label, detail, value, text = value, min, max, onChange
       <IconButton
         icon="add-circle-outline"
         size={30}
-        accessibilityHint={String(text)}
         label={t('crops.more', { name: label })}
         disabled={value >= max}
         onPress={() => onChange(value + 1)}

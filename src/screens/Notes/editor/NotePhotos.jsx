@@ -11,7 +11,6 @@ import {
   attempt,
   Spinner,
 } from '../../../components/index.js';
-import { colours } from '../../../constants/theme.js';
 import { useServices } from '../../../store/context.js';
 import { errorText } from '../../../utils/errorText.js';
 import { Picture, PictureFrame } from '../Picture.jsx';
