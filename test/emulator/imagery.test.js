@@ -10,6 +10,7 @@ import { getAuth } from 'firebase/auth';
 import { HOST, PROJECT_ID } from '../../dev/addresses.js';
 import { generateFarm } from '../../dev/demo/generateFarm.js';
 import { TEST_PORTS } from '../../dev/stack/paths.js';
+import { counterRef } from '../../functions/src/shared/rateLimit.js';
 import { addFields, deleteField, updateField } from '../../src/store/fields.js';
 import { imageryOf, sceneListOf } from '../../src/store/scenes/selectors.js';
 import { openWorkspace } from '../../src/store/workspace.js';
@@ -64,12 +65,14 @@ test('a field’s scenes follow it from saving to deleting', async (t) => {
     assert.match((await sceneCache.open(id, sceneAged(200))).uri, /^data:image\/png;base64,iVBOR/);
   });
 
+  const scene = (await stored('scenes')).find((each) => each.id === sceneId(id, daysAgo(30)));
+  const url = `http://${HOST}:${TEST_PORTS.functions}/${PROJECT_ID}/${REGION}/${scene.get('tileUrl')}`;
+  const getAs = async (who) =>
+    fetch(url, { headers: { authorization: `Bearer ${await tokenOf(who)}` } });
+  const asked = { fieldIds: [id], scenes: [{ fieldId: id, date: daysAgo(30) }] };
+
   await t.test('only the owner gets a tile', async () => {
     const stranger = await signedInClient();
-    const scene = (await stored('scenes')).find((each) => each.id === sceneId(id, daysAgo(30)));
-    const url = `http://${HOST}:${TEST_PORTS.functions}/${PROJECT_ID}/${REGION}/${scene.get('tileUrl')}`;
-    const getAs = async (who) =>
-      fetch(url, { headers: { authorization: `Bearer ${await tokenOf(who)}` } });
     assert.deepEqual(
       new Uint8Array(await (await getAs(user)).arrayBuffer()),
       await workspace.files.read(sceneAged(30).localTilePath),
@@ -77,12 +80,24 @@ test('a field’s scenes follow it from saving to deleting', async (t) => {
     assert.equal((await fetch(url)).status, 401);
     assert.equal((await getAs(stranger.user)).status, 404);
 
-    const asked = { fieldIds: [id], scenes: [{ fieldId: id, date: daysAgo(30) }] };
     assert.deepEqual(await stranger.services.callFunction('getSceneTiles', asked), {
       tiles: [null],
     });
     assert.deepEqual(await stranger.services.callFunction('listScenes', asked), { fields: [] });
     assert.equal((await post('getSceneTiles', asked)).error.details.reason, 'signed-out');
+  });
+
+  await t.test('both ways to a tile are charged in bytes, up to a daily limit', async () => {
+    const counter = adminDb.doc(counterRef('scene-bytes', user.uid).path);
+    await counter.update({ used: 0 });
+    const { byteLength } = await (await getAs(user)).arrayBuffer();
+    const { tiles } = await services.callFunction('getSceneTiles', asked);
+    assert.equal((await counter.get()).get('used'), byteLength + JSON.stringify(tiles).length);
+
+    await counter.update({ used: 2 * 2 ** 30 - byteLength + 1 });
+    assert.equal((await getAs(user)).status, 429);
+    await assert.rejects(services.callFunction('getSceneTiles', asked), { code: 'rate-limited' });
+    await counter.delete();
   });
 
   await t.test('a malformed or oversized request is refused', async () => {

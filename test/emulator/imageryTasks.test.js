@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  functions,
   newAccount,
   outside,
   runDaily,
   runNextTask,
   runTasks,
+  setToday,
 } from '../support/imagery/backend.js';
 import { FIELD, GRID, fieldOn, makeItem, rectangle } from '../support/imagery/catalogue.js';
 
@@ -150,6 +152,55 @@ test('a catalogue that stays down fails the field, and asking again mends it', a
   assert.equal(await account.status(), 'preparing');
   await runTasks();
   assert.deepEqual([await account.status(), await account.dates()], ['ready', ['2021-06-01']]);
+});
+
+test('a catalogue outage leaves a ready field ready for three days, and loses no date', async () => {
+  const account = await accountWithField('2021-06-01', '2021-07-02');
+  await runTasks();
+  const working = outside.meddle;
+  outside.meddle = failing('search', 403);
+  for (const [day, status] of [
+    ['02', 'ready'],
+    ['04', 'ready'],
+    ['05', 'failed'],
+  ]) {
+    await runDaily(`2021-07-${day}`);
+    assert.equal(await account.status(), status);
+  }
+
+  outside.meddle = working;
+  await runDaily('2021-07-20');
+  assert.deepEqual([await account.status(), (await account.dates()).length], ['ready', 2]);
+});
+
+for (const status of [403, 404])
+  test(`an image host that answers ${status} fails the field, and its dates come later`, async () => {
+    const account = await accountWithField('2021-06-01', '2021-07-02');
+    await runTasks();
+    const working = outside.meddle;
+    outside.meddle = failing('2021-07-02', status);
+    for (const day of ['2021-07-03', '2021-07-20']) {
+      await runDaily(day);
+      assert.equal(await account.status(), 'failed');
+    }
+
+    outside.meddle = working;
+    await runDaily('2021-07-21');
+    assert.deepEqual([await account.status(), (await account.dates()).length], ['ready', 2]);
+  });
+
+test('the daily run queues no task for an account without fields', async () => {
+  await newAccount();
+  const emptied = await accountWithField();
+  const farm = await accountWithField();
+  await runTasks();
+  await emptied.save({ id: FIELD.id, deletedAt: new Date().toISOString() });
+  setToday('2021-07-02');
+  await functions.addNewScenes.run();
+  assert.deepEqual(
+    outside.tasks.map((task) => task.data.uid),
+    [farm.ref.id],
+  );
 });
 
 test('the daily run fills in a date that failed, and completes a partly covered one', async () => {

@@ -15,7 +15,7 @@ import {
   FIRST_QUEUE,
   TASK_ATTEMPTS,
   TASK_SECONDS,
-  enqueue,
+  enqueueIfDue,
   runTask,
   wake,
 } from './store/job.js';
@@ -26,8 +26,9 @@ import { dueNow } from './store/sceneList.js';
 import { isImagerySetUp } from './store/settings.js';
 
 const RETRIES = { name: 'scene-retries', limit: 60, minutes: 60 };
-// A full farm's six months, several times over.
-const DOWNLOADS = { name: 'scene-downloads', limit: 250000, minutes: 24 * 60 };
+// A full farm's six months, several times over. A look-up costs reads even when it finds nothing.
+const LOOKUPS = { name: 'scene-lookups', limit: 250000, minutes: 24 * 60 };
+const BYTES_SENT = { name: 'scene-bytes', limit: 2 * 2 ** 30, minutes: 24 * 60 };
 
 const fieldIdSchema = string()
   .required()
@@ -65,7 +66,7 @@ const worker = (queue, maxConcurrentDispatches) =>
       cpu: 2,
       concurrency: 1,
       timeoutSeconds: TASK_SECONDS,
-      retryConfig: { maxAttempts: TASK_ATTEMPTS, minBackoffSeconds: 10 },
+      retryConfig: { maxAttempts: TASK_ATTEMPTS, minBackoffSeconds: 120 },
       rateLimits: { maxConcurrentDispatches },
     },
     (request) => runTask(queue, request),
@@ -81,7 +82,7 @@ export const addNewScenes = onSchedule(
     if (!isImagerySetUp()) return;
     const accounts = await db.collection('users').where('status', '==', 'active').select().get();
     const inTurn = pLimit(20);
-    await Promise.all(accounts.docs.map(({ id }) => inTurn(enqueue, BACKLOG_QUEUE, id)));
+    await Promise.all(accounts.docs.map(({ id }) => inTurn(enqueueIfDue, id)));
   },
 );
 
@@ -105,8 +106,10 @@ export const listScenes = onCall(async (request) => {
 export const getSceneTiles = onCall({ memory: '1GiB', concurrency: 20 }, async (request) => {
   const uid = await activeUid(request);
   const scenes = checked(scenesSchema, request.data?.scenes);
-  await spend(DOWNLOADS, uid, scenes.length);
-  return { tiles: await readTiles(uid, scenes) };
+  await spend(LOOKUPS, uid, scenes.length);
+  const tiles = await readTiles(uid, scenes);
+  await spend(BYTES_SENT, uid, JSON.stringify(tiles).length);
+  return { tiles };
 });
 
 /** Serves a scene's `tileUrl`, which is relative to the functions' address, to its owner. */
@@ -117,7 +120,14 @@ export const sceneTile = onRequest({ cors: true }, async (request, response) => 
     .catch(() => null);
   if (!uid) return void response.sendStatus(401);
   const id = request.path.match(/\/([\da-f-]{36})\.png$/)?.[1];
-  const png = id && (await tilesOf(uid).doc(id).get()).get('png');
-  if (!png) return void response.sendStatus(404);
-  response.type('png').set('Cache-Control', 'private, no-cache').send(png);
+  try {
+    await spend(LOOKUPS, uid);
+    const png = id && (await tilesOf(uid).doc(id).get()).get('png');
+    if (!png) return void response.sendStatus(404);
+    await spend(BYTES_SENT, uid, png.length);
+    response.type('png').set('Cache-Control', 'private, no-cache').send(png);
+  } catch (error) {
+    if (error.code !== 'resource-exhausted') throw error;
+    response.sendStatus(429);
+  }
 });

@@ -6,7 +6,7 @@ import { getFunctions } from 'firebase-admin/functions';
 import { accountRef, db } from '../../shared/firebase.js';
 import { isActive, jobOf, listsOf } from './refs.js';
 import { saveResults } from './saveResults.js';
-import { dueTomorrow, utcToday } from './sceneList.js';
+import { dueTomorrow, isUpToDate, utcToday } from './sceneList.js';
 import { isImagerySetUp } from './settings.js';
 
 export const TASK_SECONDS = 900;
@@ -21,6 +21,7 @@ const taken = (turn) => ({ turn, takenUntil: Date.now() + TASK_SECONDS * 1000 })
 const secondsUsed = (job) => (job.get('day') === utcToday() ? job.get('seconds') : 0);
 const charged = (job, seconds) => ({ day: utcToday(), seconds: secondsUsed(job) + seconds });
 const dueLists = (uid) => listsOf(uid).where('dueOn', '<=', utcToday());
+const firstDue = async (uid) => (await dueLists(uid).select('dueOn').limit(1).get()).docs[0];
 
 /** Stores what `change(job)` gives, and then gives the job as it was. A deleted account has none. */
 const changeJob = (uid, change) =>
@@ -34,11 +35,16 @@ const changeJob = (uid, change) =>
 const endTurn = (uid, turn) =>
   changeJob(uid, (job) => job.get('turn') === turn && { takenUntil: 0 });
 
-export const enqueue = (queue, uid, turn = randomUUID()) =>
+const enqueue = (queue, uid, turn = randomUUID()) =>
   getFunctions()
     .taskQueue(`locations/${REGION}/functions/${queue.name}`)
     // The short delay lets the other fields of an import join in.
     .enqueue({ uid, turn }, { scheduleDelaySeconds: 2, dispatchDeadlineSeconds: TASK_SECONDS });
+
+/** The daily run. Its task takes the turn only once it starts, since it may wait for hours. */
+export async function enqueueIfDue(uid) {
+  if (await firstDue(uid)) await enqueue(BACKLOG_QUEUE, uid);
+}
 
 /** Makes sure that a task will look at the account's due fields. */
 export async function wake(uid, queue = FIRST_QUEUE) {
@@ -55,8 +61,12 @@ async function workOrGiveUp(uid, { maxScenes, mustGiveUp }) {
   const today = utcToday();
   const lists = (await dueLists(uid).limit(LIMITS.fields).get()).docs.map((list) => list.data());
   if (!lists.length) return;
-  const failed = (list) => ({ list, progress: dueTomorrow(today), status: 'failed' });
-  if (mustGiveUp) return saveResults(uid, lists.map(failed));
+  const putOff = (list) => ({
+    list,
+    progress: dueTomorrow(today),
+    ...(!isUpToDate(list, today) && { status: 'failed' }),
+  });
+  if (mustGiveUp) return saveResults(uid, lists.map(putOff));
   // Loaded here so that the other functions start without the raster libraries.
   const { runSlice } = await import('./slice.js');
   await runSlice(uid, lists, { today, maxScenes });
@@ -83,6 +93,6 @@ export async function runTask({ maxScenes }, { data: { uid, turn }, retryCount }
 
   // The turn ends first: a field saved from now on either wakes a task itself or is seen below.
   await endTurn(uid, turn);
-  const [next] = (await dueLists(uid).select('dueOn').limit(1).get()).docs;
+  const next = await firstDue(uid);
   if (next) await wake(uid, next.get('dueOn') ? BACKLOG_QUEUE : FIRST_QUEUE);
 }

@@ -7,6 +7,8 @@ const FIRST_PASS_DAYS = 365;
 const KEPT_DAYS = 730;
 // A catalogue lists an image some days after it was taken.
 const LATE_ARRIVAL_DAYS = 7;
+// Sentinel-2 passes every few days, so this many daily runs can fail before a field falls behind.
+const GRACE_DAYS = 3;
 
 export const utcToday = () => new Date().toISOString().slice(0, 10);
 
@@ -21,6 +23,10 @@ export const datesToCheck = (list, today) => ({
   from: inOrder(list.from, addDays(today, -FIRST_PASS_DAYS)).at(-1),
   to: list.resumeAt ?? today,
 });
+
+/** Whether a list lacks nothing but its last few daily top-ups. */
+export const isUpToDate = (list, today) =>
+  datesToCheck(list, today).from >= addDays(today, -LATE_ARRIVAL_DAYS - GRACE_DAYS);
 
 /** Where a list stands after a run that stopped before `stoppedAt`, or else went to the end. */
 export function progressAfter(list, { today, stoppedAt, missedDates }) {

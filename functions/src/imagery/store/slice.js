@@ -24,7 +24,7 @@ function workFor(list, boundary, today) {
     list,
     // The rest of a partly covered field may be in an item that is published later.
     done: new Set(listed.filter((scene) => !scene.isPartial).map((scene) => scene.date)),
-    hasScenes: listed.length > 0,
+    gotScene: false,
     problems: [],
     unsaved: [],
   };
@@ -46,14 +46,14 @@ async function loadWork(uid, lists, today) {
   return work;
 }
 
-function outcomeOf({ list, problems, hasScenes }, today, stoppedAt) {
-  const missedDates = problems.filter(({ error }) => isPassing(error)).map(({ date }) => date);
+function outcomeOf({ list, from, problems, gotScene }, today, stoppedAt) {
+  // A refused image among good ones is a bad item. With no good one, the host may be at fault.
+  const hasFailed = problems.length > 0 && !gotScene;
+  const missedDates = problems
+    .filter(({ error }) => hasFailed || isPassing(error))
+    .map(({ date }) => date ?? from);
   const progress = progressAfter(list, { today, stoppedAt, missedDates });
-  if (progress.resumeAt) return { progress };
-  // A field with nothing to show for its troubles is tried in full again.
-  if (problems.length && !hasScenes)
-    return { progress: { ...progress, from: null }, status: 'failed' };
-  return { progress, status: 'ready' };
+  return progress.resumeAt ? { progress } : { progress, status: hasFailed ? 'failed' : 'ready' };
 }
 
 /** Computes and stores the newest missing dates of these lists, up to about `maxScenes`. */
@@ -101,7 +101,7 @@ export async function runSlice(uid, lists, { today, maxScenes }) {
     }
     const scene = storableScene(computed);
     field.unsaved.push(scene);
-    field.hasScenes = true;
+    field.gotScene = true;
     count++;
     unsavedBytes += scene.bytes;
     if (unsavedBytes < MAX_UNSAVED_BYTES) continue;
