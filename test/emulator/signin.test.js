@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { createHmac } from 'node:crypto';
 import { test } from 'node:test';
 import { DEV_SECRETS } from '../../dev/stack/functionSettings.js';
+import { counterRef } from '../../functions/src/shared/rateLimit.js';
 import { adminAuth, adminDb, inbox, post, signedInClient } from '../support/emulator.js';
 import { newCaller, newEmail } from '../support/identities.js';
 
@@ -65,6 +66,16 @@ test('an address gets five codes in a row', async () => {
   for (let i = 0; i < 5; i++) assert.equal(await request(email), 'ok');
   assert.equal(await request(email), 'rate-limited');
   assert.equal((await inbox.mailFor(email)).length, 5);
+});
+
+test('a stranger who asks all day leaves the owner of an address some codes', async () => {
+  const [email, stranger] = [newEmail(), newCaller()];
+  const waitAQuarterHour = () => adminDb.doc(counterRef('codes-for-address', email).path).delete();
+  for (let i = 0; i < 21; i++) {
+    if (i === 5) await waitAQuarterHour();
+    assert.equal(await request(email, stranger), i < 8 ? 'ok' : 'rate-limited');
+  }
+  assert.equal(await request(email), 'ok');
 });
 
 test('a caller gets thirty codes, whatever it puts before its own address', async () => {

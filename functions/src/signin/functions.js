@@ -11,6 +11,7 @@ import { codeMail } from './codeMail.js';
 import { codeSecret, issueCode, tryCode } from './codes.js';
 
 const CODES_FOR_CALLER = { name: 'codes-for-caller', limit: 30, minutes: 60 };
+const DAILY_CODES_FOR_PAIR = { name: 'daily-codes-for-pair', limit: 8, minutes: 24 * 60 };
 const CODES_FOR_ADDRESS = { name: 'codes-for-address', limit: 5, minutes: 15 };
 const DAILY_CODES_FOR_ADDRESS = { name: 'daily-codes-for-address', limit: 20, minutes: 24 * 60 };
 const TRIES_FOR_CALLER = { name: 'tries-for-caller', limit: 100, minutes: 60 };
@@ -21,7 +22,10 @@ export const requestCode = onCall(
   async ({ data, rawRequest }) => {
     const email = checked(emailSchema, data?.email);
     if (!isMailSetUp()) throw refusal('failed-precondition', 'not-set-up');
-    await spend(CODES_FOR_CALLER, callerKey(rawRequest));
+    const caller = callerKey(rawRequest);
+    await spend(CODES_FOR_CALLER, caller);
+    // Before the address's own allowances, so that one stranger cannot use them up.
+    await spend(DAILY_CODES_FOR_PAIR, `${caller}/${email}`);
     await spend(CODES_FOR_ADDRESS, email);
     await spend(DAILY_CODES_FOR_ADDRESS, email);
     const code = await issueCode(email);
