@@ -1,8 +1,10 @@
 import { sceneId } from '@fieldturn/contract';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useOnline, useRecords, useWorkspace } from '../context.js';
+import { usePolling } from '../usePolling.js';
 import { ifCurrent, imageryOf, imageryStatusOf, sceneListOf } from './selectors.js';
 
+// Nothing tells a device that scenes are ready, so a screen that waits asks, less and less often.
 const FIELD_POLL_MS = 1000;
 const FARM_POLL_MS = 5000;
 const SLOWEST_POLL_MS = 30000;
@@ -14,24 +16,6 @@ function useSceneList(fieldId) {
     records.load('scenes', [fieldId]).catch(() => {});
   }, [records, fieldId]);
   return useRecords((state) => sceneListOf(state, fieldId));
-}
-
-/** Nothing tells a device that scenes are ready, so a screen that waits asks, less and less often. */
-function usePolling(ask, firstWait, isWanted) {
-  useEffect(() => {
-    if (!isWanted) return;
-    let timer;
-    let active = true;
-    async function poll(wait) {
-      await ask();
-      if (active) timer = setTimeout(() => poll(Math.min(wait * 1.2, SLOWEST_POLL_MS)), wait);
-    }
-    poll(firstWait);
-    return () => {
-      active = false;
-      clearTimeout(timer);
-    };
-  }, [ask, firstWait, isWanted]);
 }
 
 /**
@@ -47,7 +31,10 @@ export function useImagery(fieldId) {
   const isLoaded = useRecords((state) => state.scenes.isLoaded(fieldId));
   const isBehind = isLoaded && (imagery?.revision ?? '') > (list?.revision ?? '');
   const refresh = useCallback(() => sceneCache.refresh(fieldId), [sceneCache, fieldId]);
-  usePolling(refresh, FIELD_POLL_MS, online && (status === 'preparing' || isBehind));
+  usePolling(refresh, FIELD_POLL_MS, {
+    slowestMs: SLOWEST_POLL_MS,
+    enabled: online && (status === 'preparing' || isBehind),
+  });
 
   const scenes = useMemo(
     () =>
@@ -109,6 +96,9 @@ export function useLatestScenes() {
     () => fields.all().some(({ id }) => imageryStatusOf({ fields, imagery }, id) === 'preparing'),
     [fields, imagery],
   );
-  usePolling(useWorkspace().sync.run, FARM_POLL_MS, online && isPreparing);
+  usePolling(useWorkspace().sync.run, FARM_POLL_MS, {
+    slowestMs: SLOWEST_POLL_MS,
+    enabled: online && isPreparing,
+  });
   return useCallback((field) => ifCurrent(field, imagery.get(field.id))?.latest ?? null, [imagery]);
 }
