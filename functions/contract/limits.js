@@ -5,8 +5,8 @@ export const LIMITS = {
   fieldName: 60,
   minAreaHa: 0.1,
   maxAreaHa: 10000,
-  // Keeps a boundary well inside Firestore's 1 MiB document.
-  boundaryPoints: 20000,
+  // A trigger's event holds a field twice in 512 KB, and a point takes up to 27 characters.
+  boundaryPoints: 8000,
   cropText: 60,
   firstYear: 1800,
   lastYear: 2200,

@@ -1,14 +1,16 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/universal-single-thread';
+import { roundPoint } from '../../src/domain/fields/boundary.js';
 
 const METRES_PER_DEGREE = 111195;
 const [LON, LAT] = [14.4, 50];
 
 /** The position so many metres east and north of a spot in Bohemia. */
-export const at = (east, north) => [
-  LON + east / (METRES_PER_DEGREE * Math.cos((LAT * Math.PI) / 180)),
-  LAT + north / METRES_PER_DEGREE,
-];
+export const at = (east, north) =>
+  roundPoint([
+    LON + east / (METRES_PER_DEGREE * Math.cos((LAT * Math.PI) / 180)),
+    LAT + north / METRES_PER_DEGREE,
+  ]);
 
 /** A closed ring through corners given in metres. */
 export const ring = (...corners) => [...corners, corners[0]].map((corner) => at(...corner));

@@ -1,7 +1,14 @@
 import { LIMITS } from '@fieldturn/contract';
 import { area } from '@turf/area';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { sumBy } from '../collect.js';
 import { ringsMeet } from './crossings.js';
+
+/** Boundaries are stored to seven decimals, which is about a centimetre. */
+export const STEPS_PER_DEGREE = 1e7;
+
+export const roundPoint = (point) =>
+  point.map((degrees) => Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE);
 
 export const samePoint = (a, b) => a[0] === b[0] && a[1] === b[1];
 
@@ -15,6 +22,15 @@ export const areaHaOf = (boundary) => area(boundary) / 10000;
 
 // Three points in a line enclose nothing, but they do not cross.
 export const crossesItself = (ring) => ring.length > 4 && ringsMeet([ring]);
+
+export const holds = (outline, points) =>
+  points.every((point) =>
+    booleanPointInPolygon(point, { type: 'Polygon', coordinates: [outline] }),
+  );
+
+/** Whether a ring crosses itself, or a hole pokes out of the outline. */
+export const isTangled = (rings) =>
+  rings.some(crossesItself) || !holds(rings[0], rings.slice(1).flat());
 
 export const hasTooManyPoints = (rings) =>
   sumBy(rings, (ring) => ring.length) > LIMITS.boundaryPoints;

@@ -104,7 +104,7 @@ test('what cannot be a field is skipped with its reason', async () => {
     [
       'crosses-itself',
       polygon(
-        Array.from({ length: 9000 }, (_, i) => at(500 * Math.sin(i * i), 500 * Math.cos(3 * i))),
+        Array.from({ length: 7000 }, (_, i) => at(500 * Math.sin(i * i), 500 * Math.cos(3 * i))),
       ),
     ],
     ['too-small', polygon(square(0, 0, 31))],

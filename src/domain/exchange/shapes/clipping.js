@@ -11,11 +11,10 @@ import {
   polyTreeToPaths64,
   union,
 } from 'clipper2-ts';
-import { closeRing, crossesItself } from '../../fields/boundary.js';
+import { STEPS_PER_DEGREE, closeRing, isTangled } from '../../fields/boundary.js';
 
-// Clipper works on whole numbers. One step is about a millimetre.
-const STEPS_PER_DEGREE = 1e8;
-const PARTING_STEPS = 5;
+// Clipper works on whole numbers: the steps in which boundaries are stored.
+const PARTING_STEPS = 3;
 
 /** Counts steps from the nearest tenth of a degree, which keeps Clipper's products exact. */
 function gridAround(point) {
@@ -54,8 +53,8 @@ export function untangle([outline, ...holes]) {
   const ground = (ring) => union([toPath(ring)], FillRule.NonZero);
   const tree = subtract(ground(outline), union(holes.flatMap(ground), FillRule.NonZero));
   const polygons = toPolygons(tree);
-  if (!polygons.flat().some(crossesItself)) return polygons;
-  // Clipper lets a ring touch itself. Drawing it in by a hair parts it there.
+  if (!polygons.some(isTangled)) return polygons;
+  // Clipper lets rings touch, or cross by less than a step. Drawing them in by a hair parts them.
   const drawnIn = inflatePaths(
     polyTreeToPaths64(tree),
     -PARTING_STEPS,

@@ -1,13 +1,14 @@
 import { bbox } from '@turf/bbox';
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { sumBy } from '../../collect.js';
 import {
   areaHaOf,
   areaProblem,
   boundaryProblem,
   closeRing,
-  crossesItself,
   hasTooManyPoints,
+  holds,
+  isTangled,
+  roundPoint,
   samePoint,
 } from '../../fields/boundary.js';
 import { ringsMeet } from '../../fields/crossings.js';
@@ -68,7 +69,7 @@ function repair(rings) {
     .map((boundary) => ({ boundary, problem: boundaryProblem(boundary), repaired: true }));
 
   // A hole may touch the outline or another hole.
-  if (pieces.length === 1 && keepsArea(pieces, ROUNDING) && !rings.some(crossesItself))
+  if (pieces.length === 1 && keepsArea(pieces, ROUNDING) && !isTangled(rings))
     return [sized(rings)];
   const large = pieces.filter(({ problem }) => problem !== 'too-small');
   if (!large.length) return [{ problem: 'too-small' }];
@@ -87,14 +88,15 @@ function partsOfPolygon(source) {
   if (hasPoint((x, y) => Math.abs(x) > 180 || Math.abs(y) > 90))
     return [{ problem: 'not-degrees' }];
 
-  const [outline, ...inner] = lines.map(closeRing);
+  // Rounded first, so that every check is of what will be stored.
+  const [outline, ...inner] = lines.map((line) => closeRing(line.map(roundPoint)));
   if (outline.length < 4) return [{ problem: 'too-few-points' }];
   const holes = inner.filter((ring) => ring.length >= 4);
   const rings = [outline, ...holes];
   if (hasTooManyPoints(rings)) return [{ problem: 'too-many-points' }];
   if (ringsMeet(rings)) return repair(rings);
-  const isNested = holes.every(([point]) => booleanPointInPolygon(point, polygon([outline])));
-  return isNested ? [sized(rings)] : nestRings(rings).map(sized);
+  const firstPoints = holes.map(([point]) => point);
+  return holds(outline, firstPoints) ? [sized(rings)] : nestRings(rings).map(sized);
 }
 
 /** Each separate piece of any GeoJSON geometry, as `{ boundary, repaired? }` or `{ problem }`. */
