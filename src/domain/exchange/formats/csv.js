@@ -20,6 +20,9 @@ function readCell(cell) {
 
 function parse(text, name, options) {
   const { data, errors } = Papa.parse(text, { newline: '\n', ...options });
+  // Plain TSV has no quoting, so a cell may start with a quoted word.
+  if (options.delimiter === '\t' && errors.some(({ code }) => code === 'InvalidQuotes'))
+    return parse(text, name, { ...options, fastMode: true });
   return { name, rows: data.map((row) => row.map(readCell)), errors };
 }
 

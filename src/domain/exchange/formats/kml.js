@@ -44,6 +44,12 @@ export async function readKml(text, onProgress) {
   for (const list of Array.from(document.getElementsByTagName('coordinates')))
     list.textContent = list.textContent.replace(/\s?,\s+|\s,/g, ',');
 
+  // A blank column called "name" would replace the placemark's own.
+  for (const tag of ['Data', 'SimpleData'])
+    for (const column of Array.from(document.getElementsByTagName(tag)))
+      if (column.getAttribute('name') === 'name' && !column.textContent.trim())
+        column.parentNode.removeChild(column);
+
   return orDamaged(() =>
     kml(document)
       .features.filter(({ properties }) => !properties['@geometry-type'])

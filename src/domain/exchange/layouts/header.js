@@ -77,6 +77,6 @@ export function headerIn(cells, ahead) {
 
   const yearColumn = headed < 0 ? unheadedYears(cells, ahead) : -1;
   if (yearColumn >= 0) return { layout: yearsInColumn, yearColumn, sure, guess: !sure };
-  if (sure && cells.some(cropRank)) return { layout: oneSeason };
+  if (sure && cells.some(cropRank)) return { layout: oneSeason, guess: !cells.some(isCropHeading) };
   return seasons ? { layout: yearsAcross, titles, guess: true } : null;
 }

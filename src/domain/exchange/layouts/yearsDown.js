@@ -18,7 +18,8 @@ export function yearsDown({ titles, above, rows, yearColumn }) {
   function isField(column) {
     const title = titles[column];
     if (areGrouped) return cropRank(title) > 1;
-    if (column === yearColumn || isAsideHeading(title)) return false;
+    if (column === yearColumn || (isAsideHeading(title) && !holdsCrops(dated, column)))
+      return false;
     if (column > yearColumn) return valuesOf(column).length || (title && !isNameHeading(title));
     // What stands before the years usually describes the season, unless it holds crops too.
     return (

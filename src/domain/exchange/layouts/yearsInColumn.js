@@ -44,6 +44,8 @@ export function yearsInColumn(source) {
       nameRank(titles[column]) > NAME_RANK.none);
   if (others.some(mayName) && withCrops.length < 3) return long(crop);
   const hasSeveral =
-    withCrops.length > 2 || others.filter((i) => cropRank(titles[i]) > 1).length > 1;
+    withCrops.length > 2 ||
+    (cropRank(titles[crop]) < 3 && others.filter(isFilled).length > 1) ||
+    others.filter((i) => cropRank(titles[i]) > 1).length > 1;
   return hasSeveral ? yearsDown(block) : oneField(block, crop);
 }

@@ -6,6 +6,7 @@ import { clipName, nameKey, withDistinctNames } from '../names.js';
 import { createCropReader } from '../tables/cells.js';
 import { unreadColumns } from '../tables/columns.js';
 import { nameColumnsOf, nameIn } from '../tables/nameColumns.js';
+import { overlapOf } from './clipping.js';
 import { featureTable } from './featureTable.js';
 import { partsOf } from './parts.js';
 
@@ -19,12 +20,21 @@ function continues(known, { given, crops }) {
   return known.isOneYear && years.length === 1 && !(years[0] in known.crops);
 }
 
+const REDRAWN_OVERLAP = 0.8;
+const lastYearOf = ({ crops }) => Math.max(...Object.keys(crops));
+
+/** A register may also redraw a field a little from one year to the next. */
+const isRedrawn = (known, field) =>
+  !(lastYearOf(field) in known.crops) &&
+  overlapOf(known.boundary, field.boundary) >= REDRAWN_OVERLAP;
+
 export async function readFeatures(features, { nameColumn, unnamed, onProgress }) {
   if (!features.length) throw codedError('no-boundaries');
   const table = featureTable(features);
   const nameColumns = nameColumnsOf(table, nameColumn);
   const readCrop = createCropReader();
   const byGround = new Map();
+  const byName = new Map();
   const found = [];
   const skipped = [];
 
@@ -32,6 +42,16 @@ export async function readFeatures(features, { nameColumn, unnamed, onProgress }
     const ground = groundKey(field.boundary);
     const known = byGround.get(ground);
     if (known && continues(known, field)) return Object.assign(known.crops, field.crops);
+
+    const name = field.isOneYear && nameKey(field.given);
+    const namesakes = (name && byName.get(name)) || [];
+    const earlier = namesakes.find((each) => isRedrawn(each, field));
+    if (earlier) {
+      if (lastYearOf(field) > lastYearOf(earlier)) earlier.boundary = field.boundary;
+      return Object.assign(earlier.crops, field.crops);
+    }
+
+    byName.set(name, [...namesakes, field]);
     byGround.set(ground, field);
     if (found.push(field) > LIMITS.fields)
       throw codedError('too-many-fields', { limit: LIMITS.fields });

@@ -1,5 +1,5 @@
 import { groupBy } from '../../collect.js';
-import { namesACrop } from '../../crops/matchCrop.js';
+import { matchCrop, namesACrop } from '../../crops/matchCrop.js';
 import { isQuantity } from './cells.js';
 import { anyOf, cropRank, isHarvestDateHeading, kindsIn, yearRank } from './headings.js';
 import { areCodes, areCrops, areFigures, holdsCrops, sampleColumn } from './samples.js';
@@ -15,7 +15,11 @@ function bestColumn(titles, rankOf) {
 export const cropColumn = (titles, rows, yearColumn) =>
   bestColumn(titles, (title, column) => {
     const rank = column === yearColumn ? 0 : cropRank(title);
-    return rank && rank + (holdsCrops(rows, column) ? 3 : 0);
+    if (!rank) return 0;
+    const sample = sampleColumn(rows, column);
+    // Under 1, so it only breaks a tie, as between "Crop type" and "Crop".
+    const matched = sample.filter((text) => matchCrop(text)).length / (sample.length + 1);
+    return rank + (holdsCrops(rows, column) ? 3 : 0) + matched;
   });
 
 /** Gives a function that reads the season in a cell under this heading. */

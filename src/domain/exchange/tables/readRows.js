@@ -24,6 +24,7 @@ export function readRow(row, table, readCrop) {
   const name = nameIn(row, table.nameColumns);
   const texts = table.cropsOf(row);
 
+  if (isTotalLabel(name) && texts.every(([, text]) => /^\d/.test(text))) return null;
   if (texts.every((pair) => isQuantity(pair[1]))) {
     const isTotal = row.cells.some(isTotalLabel) || (texts.length && namesACrop(name));
     if (isTotal || !saysSomething(name)) return null;

@@ -21,7 +21,7 @@ export function fillOmitted(rows, column) {
   const blanks = rows.filter(({ cells }) => !cells[column] && filledCount(cells) > 1).length;
   const isOmitted =
     blanks > 1 &&
-    !rows[1].cells[column] &&
+    (!rows[1].cells[column] || blanks > rows.length / 2) &&
     (blanks >= rows.length * 0.4 || new Set(given).size === given.length);
   return isOmitted ? fillDown(rows, column) : rows;
 }
