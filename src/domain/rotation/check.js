@@ -3,13 +3,16 @@ import { clashesOf, isWarning, newAmong } from './rules/clashes.js';
 import { entryOf, profileOf, ruledOutOn } from './rules/profile.js';
 import { seasonAreas } from './summary.js';
 
+const RULED_OUT = { level: 'warning', rule: 'ruled-out' };
+
 const severity = (finding) => (isWarning(finding) ? 2 : finding.accepted ? 1 : 0);
 const worstFirst = (a, b) => severity(b) - severity(a);
 
 function cellFindings(fieldId, history, year, preferences) {
   const profile = history.get(year);
   const isAccepted = entryOf(preferences?.accepted, fieldId)?.[year] === profile.crop;
-  return clashesOf(history, year, profile)
+  const isRuledOut = ruledOutOn(fieldId, preferences).includes(profile.crop);
+  return [...(isRuledOut ? [RULED_OUT] : []), ...clashesOf(history, year, profile)]
     .map((clash) => ({
       fieldId,
       year,
@@ -57,11 +60,7 @@ export function findingsIfGrown(fieldId, seasons, year, crop, preferences) {
   history.set(year, profileOf(crop, preferences));
   const later = laterYears.flatMap((laterYear, i) => newAmong(findingsIn(laterYear), before[i]));
 
-  return [
-    ...(ruledOutOn(fieldId, preferences).includes(crop)
-      ? [{ fieldId, year, crop, level: 'warning', rule: 'ruled-out' }]
-      : []),
-    ...findingsIn(year),
-    ...later.map((finding) => ({ ...finding, later: true })),
-  ].sort(worstFirst);
+  return [...findingsIn(year), ...later.map((finding) => ({ ...finding, later: true }))].sort(
+    worstFirst,
+  );
 }

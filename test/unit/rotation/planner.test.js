@@ -194,3 +194,12 @@ test('500 fields are planned on target, in slices between which the work can be 
   tap.abort();
   await assert.rejects(planning, { code: 'cancelled' });
 });
+
+test('an old stand is kept where a target needs it, since it is only a hint', async () => {
+  const seasons = [2024, 2025, 2026].map((year) => ({ fieldId: 'a', year, crop: 'lucerne' }));
+  const plan = await planRotation(
+    { fields: [{ id: 'a', areaHa: 10 }], seasons },
+    { years: [2027], targets: { 2027: { lucerne: 10 } } },
+  );
+  assert.deepEqual(plan.seasons, [{ fieldId: 'a', year: 2027, crop: 'lucerne' }]);
+});

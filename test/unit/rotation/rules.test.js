@@ -208,3 +208,15 @@ test('a crop beyond its reach makes no difference, so the planner may judge such
     }),
     { seed: 3, numRuns: 1000 },
   ));
+
+test('a ruled-out crop warns however it got into the cell', () => {
+  const findings = checkRotation({
+    fields: [{ id: 'a', areaHa: 1 }],
+    seasons: [{ fieldId: 'a', year: 2028, crop: 'rye' }],
+    preferences: { ruledOut: { a: ['rye'] } },
+  });
+  assert.deepEqual(
+    findings.map(({ level, rule }) => `${level} ${rule}`),
+    ['warning ruled-out'],
+  );
+});

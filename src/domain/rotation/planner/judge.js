@@ -1,12 +1,14 @@
+import { sumBy } from '../../collect.js';
 import { youngStand } from '../history.js';
 import { clashesOf, isWarning, newAmong } from '../rules/clashes.js';
 import { GRADE, gradeOf } from '../rules/predecessors.js';
 
 // In grades of predecessor.
 const HINT_PENALTY = 0.4;
+// A plan counts on an old stand only where a target needs it.
+const OLD_STAND_PENALTY = 3;
 
-// A grower may keep an old stand, but a plan should not count on one.
-const isBarred = (clash) => isWarning(clash) || clash.rule === 'old-stand';
+const hintPenalty = ({ rule }) => (rule === 'old-stand' ? OLD_STAND_PENALTY : HINT_PENALTY);
 
 /** The grade of a predecessor, where a stand that carries on is no repeat. */
 export const pairGrade = (earlier, next) =>
@@ -37,7 +39,7 @@ export function createJudge(history, firstYear, ruledOut) {
       clashes.push(...newAmong(clashesOf(ifGrown, later.year, later.profile), later.before));
       if (later.year === year + 1) penalty += pairPenalty(profile, later.profile);
     }
-    return clashes.some(isBarred) ? Infinity : penalty + clashes.length * HINT_PENALTY;
+    return clashes.some(isWarning) ? Infinity : penalty + sumBy(clashes, hintPenalty);
   }
 
   function standIn(year) {

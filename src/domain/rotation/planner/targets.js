@@ -46,10 +46,17 @@ function capacityOf(profiles) {
   );
 }
 
+// One known field says nothing of what the other forty should grow.
+function shareWithHistory({ plots }) {
+  const areaOf = (some) => sumBy(some, (plot) => plot.areaHa);
+  const open = plots.filter((plot) => plot.open.length);
+  return open.length ? areaOf(open.filter((plot) => plot.history.size)) / areaOf(open) : 1;
+}
+
 function soundMix(scope, preferences) {
   const recent = recentMix(scope);
   const profiles = [...recent.keys()].map((crop) => profileOf(crop, preferences));
-  const own = Math.min(1, capacityOf(profiles));
+  const own = Math.min(shareWithHistory(scope), capacityOf(profiles));
   const mix = scaled(recent, own);
   const others = [...STARTER_MIX].filter(([crop]) =>
     profiles.every(({ species }) => species !== profileOf(crop).species),

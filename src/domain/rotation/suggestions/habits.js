@@ -109,5 +109,6 @@ export function habitsOf(histories, own, year) {
   }
 
   const crops = new Set([...grown, ...followed].flatMap(({ weights }) => [...weights.keys()]));
-  return { crops, chanceOf, oftenFollows, leewayOf };
+  const hasSequences = near.some(({ history, season }) => history.has(season - 1));
+  return { crops, hasSequences, chanceOf, oftenFollows, leewayOf };
 }

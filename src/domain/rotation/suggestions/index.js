@@ -69,7 +69,11 @@ function weigh(profile, findings, { history, year, habits, short, carried }) {
   for (const leeway of leeways) score *= leeway?.rate ?? 0;
   if (crop === carried?.crop && !warnings.length) score = Infinity;
 
-  const mayLead = leeways.every((leeway) => leeway?.isRegular);
+  // One known season shows what the farm grows, but not that it grows anything twice running.
+  const repeats = findings.some(
+    ({ rule, later }) => !later && ['repeat', 'old-stand'].includes(rule),
+  );
+  const mayLead = leeways.every((leeway) => leeway?.isRegular) && (!repeats || habits.hasSequences);
   return { profile, shortHa, score, mayLead, warning: warnings[0] };
 }
 
