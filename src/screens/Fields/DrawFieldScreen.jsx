@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button, Page, Screen } from '../../components/index.js';
@@ -15,6 +15,7 @@ export function DrawFieldScreen({ navigation }) {
   const { t } = useTranslation();
   const { newId } = useServices();
   const [id] = useState(() => newId());
+  const inputs = useRef(null);
   const drawing = useSketch();
   const form = useFieldForm(
     { id },
@@ -27,6 +28,16 @@ export function DrawFieldScreen({ navigation }) {
   // Until they hold something, the inputs leave their room to the map.
   const compact = useWindowDimensions().fontScale <= 1 && !form.dirty;
 
+  function showSowingRemarks() {
+    if (form.values.sowingDate && !form.errors.name) inputs.current.scrollToEnd();
+  }
+
+  function save() {
+    if (form.errors.name) inputs.current.scrollTo({ y: 0 });
+    else if (form.errors.sowingDate) inputs.current.scrollToEnd();
+    form.save();
+  }
+
   return (
     <Screen
       title={t('fields.draw.title')}
@@ -35,13 +46,13 @@ export function DrawFieldScreen({ navigation }) {
           label={t('common.save')}
           disabled={!!drawing.problem}
           busy={form.saving}
-          onPress={form.save}
+          onPress={save}
         />
       }
     >
       <SketchMap drawing={drawing} />
       <SketchStatus drawing={drawing} />
-      <Page style={styles.form} contentContainerStyle={styles.inputs}>
+      <Page ref={inputs} style={styles.form} contentContainerStyle={styles.inputs}>
         <View style={compact ? styles.sideBySide : styles.stacked}>
           <View style={compact && styles.name}>
             <NameInput form={form} />
@@ -50,7 +61,11 @@ export function DrawFieldScreen({ navigation }) {
             <CropInput form={form} />
           </View>
         </View>
-        {!!form.values.crop && <SowingInput form={form} />}
+        {!!form.values.crop && (
+          <View style={styles.stacked} onLayout={showSowingRemarks}>
+            <SowingInput form={form} />
+          </View>
+        )}
       </Page>
     </Screen>
   );
