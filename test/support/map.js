@@ -16,5 +16,7 @@ export async function dragOnMap(page, marker, xShare, yShare) {
   await marker.hover();
   await page.mouse.down();
   await page.mouse.move(...end, { steps: 5 });
+  // In a browser, gesture-handler drops a move that leaves or enters the marker, so rest here.
+  await page.mouse.move(...end, { steps: 5 });
   await page.mouse.up();
 }
