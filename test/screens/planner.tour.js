@@ -31,7 +31,7 @@ tour('planner', async ({ page, app }) => {
   await fieldsChip(25).click();
   await page.getByRole('checkbox', { name: /^Barn Close/ }).click();
   await app.shoot('planner-fields');
-  await app.tap('planner.done');
+  await app.tap('common.done');
 
   await app.tap('rotation.addCrop');
   await app
@@ -49,7 +49,7 @@ tour('planner', async ({ page, app }) => {
   await app.tap('planner.usualAreas');
   await fieldsChip(24).click();
   await app.tap('planner.all');
-  await app.tap('planner.done');
+  await app.tap('common.done');
   await app.tap('planner.use');
   await app.tap('rotation.planForMe');
   await shootFrom(null, 'empty');

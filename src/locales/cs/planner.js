@@ -5,7 +5,6 @@ export default {
   fields: 'Pole k naplánování',
   all: 'Vše',
   none: 'Nic',
-  done: 'Hotovo',
   allPlanned:
     'Tyto sezóny už jsou naplánované. Přepracujte stávající plány, nebo vyberte jiné sezóny či pole.',
   nothingToFill: 'Není co vyplnit. Vyberte jiné sezóny nebo pole.',

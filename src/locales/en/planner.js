@@ -5,7 +5,6 @@ export default {
   fields: 'Fields to plan',
   all: 'All',
   none: 'None',
-  done: 'Done',
   allPlanned:
     'These seasons are already planned. Redo the existing plans, or choose other seasons or fields.',
   nothingToFill: 'There is no empty cell to fill. Choose other seasons or fields.',

@@ -5,7 +5,6 @@ export default {
   fields: 'Parcele de planificat',
   all: 'Toate',
   none: 'Niciuna',
-  done: 'Gata',
   allPlanned:
     'Aceste sezoane sunt deja planificate. Refaceți planurile existente sau alegeți alte sezoane ori parcele.',
   nothingToFill: 'Nu există celule goale de completat. Alegeți alte sezoane sau parcele.',

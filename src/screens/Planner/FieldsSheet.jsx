@@ -21,7 +21,7 @@ export function FieldsSheet({ fields, ownCrops, isIncluded, onInclude, onClose }
       tall
       title={t('planner.fields')}
       subtitle={`${t('rotation.fieldCount', { count: included.length })} · ${format.area(includedHa)}`}
-      footer={<Button label={t('planner.done')} onPress={onClose} />}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
       <Row wrap style={styles.tools}>

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { CONTENT_WIDTH, colours, radii, space } from '../../../constants/theme.js';
+import { CONTENT_WIDTH, centredColumn, colours, radii, space } from '../../../constants/theme.js';
 import { gridYears } from '../../../domain/seasons/index.js';
 import { useToday } from '../../../store/today.js';
 import { FieldPlanSheet } from './FieldPlanSheet.jsx';
@@ -59,7 +59,7 @@ export function PreviewList({ rows, years, empty, children }) {
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', padding: space.lg },
+  column: { ...centredColumn, padding: space.lg },
   header: { gap: space.md, marginBottom: space.md },
   foot: {
     height: space.md,

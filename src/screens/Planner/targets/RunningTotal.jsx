@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Chip, Fill, Row } from '../../../components/index.js';
 import { TOUCH, colours, space } from '../../../constants/theme.js';
 import { useFormat } from '../../../store/format.js';
-import { ShareBar } from '../../Rotation/grid/ShareBar.jsx';
+import { ShareBar } from '../../../components/crops/ShareBar.jsx';
 
 /** The targets against the land. Its height is steady, so no slider moves under the thumb. */
 export function RunningTotal({ crops, targetHa, landHa, excessHa, onFit }) {

@@ -73,7 +73,7 @@ export function TargetRow({ crop, targetHa, plannedHa, landHa, onChange }) {
         </AppText>
       )}
       <Slider
-        aria-label={label}
+        accessibilityLabel={label}
         aria-valuemin={0}
         aria-valuemax={most}
         aria-valuenow={Math.min(most, Math.round(value))}

@@ -7,7 +7,7 @@ import { cropAreas } from '../../../domain/grid/view.js';
 import { yearOf } from '../../../domain/seasons/index.js';
 import { useFormat } from '../../../store/format.js';
 import { PinnedCell } from './PinnedCell.jsx';
-import { ShareBar } from './ShareBar.jsx';
+import { ShareBar } from '../../../components/crops/ShareBar.jsx';
 
 const areaOf = (rows) => sumBy(rows, (row) => row.field.areaHa);
 

@@ -5,7 +5,7 @@ import { summariseSeason } from '../../../domain/rotation/index.js';
 import { useFormat } from '../../../store/format.js';
 import { useFarm } from '../../../store/rotation/farm.js';
 import { findingText } from '../../../utils/rotationText.js';
-import { ShareBar } from '../grid/ShareBar.jsx';
+import { ShareBar } from '../../../components/crops/ShareBar.jsx';
 import { CropTotal } from './CropTotal.jsx';
 import { Diversification } from './Diversification.jsx';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { colours, radii } from '../../../constants/theme.js';
-import { cropColour } from '../../../domain/crops/index.js';
+import { colours, radii } from '../../constants/theme.js';
+import { cropColour } from '../../domain/crops/index.js';
 
 /** How a season divides the farm: `areas` is `[crop, hectares]`, and the rest is unplanned. */
 export function ShareBar({ areas, totalHa, height }) {
