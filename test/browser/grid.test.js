@@ -7,6 +7,7 @@ import {
   setOffline,
   test,
 } from '../support/browserTest.js';
+import { pickDate } from '../support/fields.js';
 import { expectCell, fromGridMenu, gridCell, setCell, typeCrop } from '../support/grid.js';
 import { tapMap } from '../support/map.js';
 
@@ -22,11 +23,6 @@ async function openGrid(page, { day = '2027-02-10T10:00', ...farm } = {}) {
     ...farm,
   });
   await openTab(page, 'Rotation');
-}
-
-async function pickDate(page, label, date) {
-  await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
-  await page.getByLabel(label, { exact: true }).fill(date);
 }
 
 test('an account with no fields is told to add some', async ({ page }) => {

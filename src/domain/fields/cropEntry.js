@@ -12,7 +12,7 @@ export function standingYear(seasons, today) {
  * Whether a season's crop was really grown in it, when the same crop is given an autumn date. It
  * was not if it is a plan, or a field's only entry, made undated in that same autumn.
  */
-export function wasGrown(seasons, year, today) {
+function wasGrown(seasons, year, today) {
   const season = seasonIn(seasons, year);
   if (!season?.crop || isPlanned(season, today)) return false;
   const hasHistory = seasons.some((each) => each.crop && each.year < year);

@@ -15,7 +15,7 @@ function coarsenRing(ring, tolerance) {
 }
 
 /** The polygon without detail finer than about `degrees`. Near tolerances give the same object. */
-export function coarsen(polygon, degrees) {
+function coarsen(polygon, degrees) {
   if (polygon.coordinates.every((ring) => ring.length <= FEW_POINTS)) return polygon;
   const tolerance = 2 ** Math.floor(Math.log2(degrees));
   if (!coarsened.has(polygon)) coarsened.set(polygon, new Map());

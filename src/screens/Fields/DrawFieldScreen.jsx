@@ -72,7 +72,8 @@ export function DrawFieldScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  form: { flexGrow: 0, maxHeight: '48%' },
+  // With the keyboard open on a short phone, the map gives way and one input stays in view.
+  form: { flexGrow: 0, minHeight: 100, maxHeight: '48%' },
   inputs: { gap: space.md, paddingVertical: space.md },
   stacked: { gap: space.md },
   sideBySide: { flexDirection: 'row', gap: space.sm },

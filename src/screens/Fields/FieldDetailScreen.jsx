@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { FieldRotation } from '../../components/crops/index.js';
 import { Button, HeaderButton, Screen } from '../../components/index.js';
-import { CONTENT_WIDTH, space } from '../../constants/theme.js';
+import { centredColumn, space } from '../../constants/theme.js';
 import { geometryBounds, scaleBounds } from '../../domain/fields/geometry.js';
 import { useImagery } from '../../store/scenes/hooks.js';
 import { FieldFacts } from './detail/FieldFacts.jsx';
@@ -81,9 +81,7 @@ export const FieldDetailScreen = withField(function FieldDetail({ field, navigat
 
 const styles = StyleSheet.create({
   cards: {
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...centredColumn,
     gap: space.md,
     padding: space.md,
   },

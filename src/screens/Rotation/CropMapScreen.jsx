@@ -1,12 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CellSheet, CropSwatch } from '../../components/crops/index.js';
 import { AppText, Row, Screen } from '../../components/index.js';
-import { FarmMap } from '../../components/map/FarmMap.jsx';
+import { LabelledMap } from '../../components/map/LabelledMap.jsx';
 import { colours, space } from '../../constants/theme.js';
 import { cropColour } from '../../domain/crops/index.js';
-import { boundsOf, fieldAt } from '../../domain/fields/geometry.js';
+import { boundsOf } from '../../domain/fields/geometry.js';
 import { cropIn } from '../../domain/grid/cells.js';
 import { cropAreas } from '../../domain/grid/view.js';
 import { yearOf } from '../../domain/seasons/index.js';
@@ -16,6 +16,8 @@ import { useGridRows } from '../../store/rotation/rows.js';
 import { useToday } from '../../store/today.js';
 import { UndoButtons } from './GridActions.jsx';
 import { YearChips } from './YearChips.jsx';
+
+const SHORT_NAME_SIZE = { width: 40, height: 18 };
 
 function shapeOf({ field, seasons, warned }, year) {
   const crop = cropIn(seasons, year);
@@ -40,18 +42,27 @@ export function CropMapScreen({ route }) {
   const [openField, setOpenField] = useState(null);
   const bounds = useMemo(() => boundsOf(fields), [fields]);
   const polygons = useMemo(() => rows.map((row) => shapeOf(row, year)), [rows, year]);
+  const labelOf = useCallback(
+    ({ id }) => {
+      const crop = cropIn(rows.find((row) => row.field.id === id).seasons, year);
+      return crop ? format.cropShort(crop) : '+';
+    },
+    [rows, year, format],
+  );
 
   return (
     <Screen title={t('rotation.cropMap')} actions={<UndoButtons />}>
       <View style={styles.years}>
         <YearChips label={t('rotation.season')} chosen={[year]} onPress={setYear} />
       </View>
-      <FarmMap
+      <LabelledMap
         label={t('rotation.cropMap')}
         bounds={bounds}
         polygons={polygons}
-        onPress={(position) => setOpenField(fieldAt(fields, position))}
-        style={styles.map}
+        fields={fields}
+        labelOf={labelOf}
+        labelSize={SHORT_NAME_SIZE}
+        onField={setOpenField}
       />
       <ScrollView tabIndex={0} style={styles.legend} contentContainerStyle={styles.legendContent}>
         <AppText kind="caption" muted>
@@ -80,7 +91,6 @@ export function CropMapScreen({ route }) {
 
 const styles = StyleSheet.create({
   years: { padding: space.sm },
-  map: { flex: 1 },
   legend: { flexGrow: 0, height: 150 },
   legendContent: { gap: space.sm, padding: space.md },
   keys: { columnGap: space.lg },

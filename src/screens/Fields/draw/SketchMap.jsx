@@ -20,7 +20,7 @@ import {
   spotOnNearestEdge,
 } from '../../../domain/fields/sketch.js';
 import { useRecords } from '../../../store/context.js';
-import { useGpsFix } from '../../Notes/editor/useGpsFix.js';
+import { useGpsFix } from '../../../components/map/useGpsFix.js';
 import { PointActions } from './PointActions.jsx';
 import { SketchHint } from './SketchHint.jsx';
 import { useHandles } from './useHandles.js';
@@ -110,4 +110,4 @@ export function SketchMap({ drawing, field }) {
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1, minHeight: 96 } });
+const styles = StyleSheet.create({ map: { flex: 1, minHeight: 24 } });

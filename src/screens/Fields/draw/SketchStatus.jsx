@@ -1,7 +1,7 @@
 import { LIMITS } from '@fieldturn/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Chip, Fill, Row } from '../../../components/index.js';
+import { AppText, Chip, Fill, Row, useAnnouncement } from '../../../components/index.js';
 import { space, tones } from '../../../constants/theme.js';
 import { sumBy } from '../../../domain/collect.js';
 import { TANGLED } from '../../../domain/fields/sketch.js';
@@ -27,10 +27,11 @@ export function SketchStatus({ drawing: { sketch, problem, areaHa, changed, undo
       limit: format.number(LIMITS.boundaryPoints),
     });
   const hasArea = !WITHOUT_AREA.includes(problem);
+  useAnnouncement(reason);
 
   return (
     <Row style={[styles.status, { backgroundColor: wash }]}>
-      <Fill testID="sketch-status" aria-live="polite">
+      <Fill testID="sketch-status">
         <AppText kind={hasArea ? 'title' : 'strong'} colour={problem && colour}>
           {hasArea ? format.area(areaHa, 2) : reason}
         </AppText>

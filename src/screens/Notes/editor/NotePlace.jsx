@@ -8,7 +8,7 @@ import { useRecords } from '../../../store/context.js';
 import { FieldChoice } from '../FieldChoice.jsx';
 import { GpsControl } from './GpsControl.jsx';
 import { SpotMap, closeUpOf } from './SpotMap.jsx';
-import { useGpsFix } from './useGpsFix.js';
+import { useGpsFix } from '../../../components/map/useGpsFix.js';
 
 // A rougher fix could put the note in the wrong field.
 const FIX_METRES = 100;

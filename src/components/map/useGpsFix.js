@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useServices } from '../../../store/context.js';
+import { useServices } from '../../store/context.js';
 
 /**
  * Gives `onFix` the phone's [lon, lat] on `locate()`, and `atOnce` too if that needs no prompt.
