@@ -40,6 +40,15 @@ service cloud.firestore {
       return isTime(record.deletedAt) && hasKeys(record, []);
     }
 
+    function isUploadTombstone(record) {
+      return isTime(record.deletedAt) && hasKeys(record, ['remoteKey'])
+        && isText(record.remoteKey, 1, 1024);
+    }
+
+    function wentWithParent(record) {
+      return record.deletedAt != null && record.deletedAt > record.updatedAt;
+    }
+
     function isSettings(record) {
       return isLive(record, ['language', 'areaUnit', 'tempUnit'])
         && record.language in [null, 'en', 'bg', 'cs', 'ro']
@@ -50,7 +59,8 @@ service cloud.firestore {
     function isField(record) {
       return isLive(record, ['name', 'boundary', 'areaHa', 'createdAt'])
         && isText(record.name, 1, 60)
-        && isText(record.boundary, 1, 1000000)
+        // A trigger's event holds the field before and after, and must stay under 512 KB.
+        && isText(record.boundary, 1, 240000)
         && isBetween(record.areaHa, 0.1, 10000)
         && isTime(record.createdAt);
     }
@@ -140,10 +150,19 @@ service cloud.firestore {
         return !wasLive() || sent()[key] == resource.data[key];
       }
 
-      // Losing its field is no edit of a note: updatedAt stays, so it cannot beat a real one.
-      function onlyLosesField() {
+      // Going with a field or note, or coming back with it, is no edit: updatedAt stays, so it
+      // cannot beat a real one.
+      function followsParent() {
+        return sent().updatedAt == resource.data.updatedAt
+          && (wasLive()
+            ? wentWithParent(sent())
+            : wentWithParent(resource.data) && sent().deletedAt == null);
+      }
+
+      // Nor is it an edit when a note loses its field or gets it back.
+      function followsField() {
         return wasLive()
-          && sent().fieldId == null
+          && (sent().fieldId == null || resource.data.fieldId == null)
           && sent().diff(resource.data).affectedKeys().hasOnly(['fieldId', 'syncedAt']);
       }
 
@@ -167,23 +186,24 @@ service cloud.firestore {
       }
 
       match /seasons/{id} {
-        allow create, update: if isOwnWrite(id) && isNewest()
+        allow create, update: if isOwnWrite(id) && (isNewest() || followsParent())
           && (isTombstone(sent()) || (isSeason(sent()) && keeps('fieldId') && keeps('year')));
       }
 
       match /preferences/{id} {
-        allow create, update: if isOwnWrite(id) && isNewest()
+        allow create, update: if isOwnWrite(id) && (isNewest() || followsParent())
           && (isTombstone(sent()) || isPreference(sent()));
       }
 
       match /notes/{id} {
-        allow create, update: if isOwnWrite(id) && (isNewest() || onlyLosesField())
+        allow create, update: if isOwnWrite(id) && (isNewest() || followsField())
           && (isTombstone(sent()) || isNote(sent()));
       }
 
       match /photos/{id} {
-        allow create, update: if isOwnWrite(id) && isNewest()
-          && (isTombstone(sent()) || (isPhoto(sent()) && keeps('noteId')));
+        allow create, update: if isOwnWrite(id) && (isNewest() || followsParent())
+          && (isTombstone(sent()) || isUploadTombstone(sent())
+            || (isPhoto(sent()) && keeps('noteId')));
       }
 
       match /messages/{id} {

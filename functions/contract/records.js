@@ -1,4 +1,4 @@
-/** The keys of every record. A deleted one has no others. */
+/** The keys of every record. */
 export const COMMON_KEYS = ['id', 'userId', 'updatedAt', 'deletedAt'];
 
 /** What devices write, parents before children. firestore.rules allows exactly these keys. */
@@ -12,6 +12,9 @@ export const RECORD_KEYS = {
   messages: ['from', 'text', 'createdAt'],
 };
 
+/** All that a deleted record keeps of its own. With it, any device can remove a photo's upload. */
+const TOMBSTONE_KEYS = { photos: ['remoteKey'] };
+
 /** Held in Firestore as JSON text, since it refuses an array inside an array. */
 export const JSON_KEY = { fields: 'boundary', preferences: 'value' };
 
@@ -21,11 +24,25 @@ export const PULLED_COLLECTIONS = [...SYNCED_COLLECTIONS, 'imagery'];
 /** Deleted along with the field that their `fieldId` names. Notes only lose the link. */
 export const DELETED_WITH_FIELD = ['seasons', 'preferences'];
 
+/**
+ * The record, deleted because its field or note was. That is no edit, so `updatedAt` stays and
+ * every edit beats it. Only such a deletion has a `deletedAt` later than its `updatedAt`.
+ */
+export function deletedWithParent(record, parentDeletedAt) {
+  const time = Math.max(Date.parse(parentDeletedAt), Date.parse(record.updatedAt) + 1);
+  return { ...record, deletedAt: new Date(time).toISOString() };
+}
+
+export const wentWithParent = ({ deletedAt, updatedAt }) =>
+  Boolean(deletedAt) && deletedAt > updatedAt;
+
 /** A device's record as Firestore holds it, but for `syncedAt`, which the server stamps. */
 export function toDocument(collection, record) {
-  const keys = record.deletedAt ? COMMON_KEYS : [...COMMON_KEYS, ...RECORD_KEYS[collection]];
+  const ownKeys = record.deletedAt
+    ? (TOMBSTONE_KEYS[collection] ?? []).filter((key) => record[key])
+    : RECORD_KEYS[collection];
   return Object.fromEntries(
-    keys.map((key) => {
+    [...COMMON_KEYS, ...ownKeys].map((key) => {
       const value = record[key] ?? null;
       return [key, key === JSON_KEY[collection] ? JSON.stringify(value) : value];
     }),

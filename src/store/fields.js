@@ -20,19 +20,5 @@ export function updateField(tx, changes) {
   );
 }
 
-/** Deletes what belonged to a field that is gone. Its notes stay, with no field. */
-export function releaseField(tx, fieldId) {
-  const ofField = (collection) =>
-    tx.tables[collection].all().filter((each) => each.fieldId === fieldId);
-  for (const { id } of tx.tables.seasons.row(fieldId)) tx.remove('seasons', id);
-  for (const { id } of ofField('preferences')) tx.remove('preferences', id);
-  // updatedAt stays as it is, or this copy would beat another device's edit of the text.
-  for (const { id } of ofField('notes'))
-    tx.put('notes', { ...tx.stored('notes', id), fieldId: null, syncState: 'dirty' });
-}
-
-/** Deletes a field with its seasons and preferences, and unlinks its notes. */
-export function deleteField(tx, fieldId) {
-  tx.remove('fields', fieldId);
-  releaseField(tx, fieldId);
-}
+/** What belongs to the field stays until the deletion has won: see sync/orphans.js. */
+export const deleteField = (tx, fieldId) => tx.remove('fields', fieldId);

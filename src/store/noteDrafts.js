@@ -4,7 +4,8 @@ import { dropPictures } from './photos/pictures.js';
 // kept on this device because the system may end the app, as Android does behind the camera.
 const PREFIX = 'note-draft-';
 
-export const anyDraft = (meta) => meta.all().find(({ id }) => id.startsWith(PREFIX));
+export const allDrafts = (meta) => meta.all().filter(({ id }) => id.startsWith(PREFIX));
+export const anyDraft = (meta) => allDrafts(meta)[0];
 export const draftOf = (meta, noteId) => meta.get(PREFIX + noteId);
 
 export const keepDraft = ({ records }, draft) =>

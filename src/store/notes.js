@@ -52,14 +52,11 @@ export async function saveNote({ records, files }, draft) {
   await dropPictures(files, unwanted);
 }
 
-/** Deletes a note with its draft and photos. Their uploads go once the deletion has synced. */
+/** Deletes a note and its draft. Its photos stay until the deletion has won: see sync/orphans.js. */
 export async function deleteNote({ records, files }, { noteId, added = [] }) {
-  const unwanted = await records.transact((tx) => {
-    const photos = tx.tables.photos.row(noteId);
+  await records.transact((tx) => {
     tx.remove('notes', noteId);
-    for (const photo of photos) removePhoto(tx, photo);
     endDraft(tx, noteId);
-    return photos;
   });
-  await dropPictures(files, [...unwanted, ...added]);
+  await dropPictures(files, added);
 }

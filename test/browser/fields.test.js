@@ -88,7 +88,8 @@ test('a field is opened from the map, renamed, redrawn and deleted', async ({ pa
   await button(page, 'Delete field').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('No fields yet')).toBeVisible();
-  expect(await recordsOf(page, 'seasons')).toEqual([]);
+  await setOffline(page, false);
+  await expect.poll(() => recordsOf(page, 'seasons')).toEqual([]);
 });
 
 test('an autumn sowing date moves an entry to the next season', async ({ page }) => {

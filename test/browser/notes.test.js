@@ -67,8 +67,10 @@ test('acceptance check 5: a note with two photos and a new field name, made offl
   await page.evaluate(() => {
     const { sync } = window.fieldturn.session.getState().workspace;
     window.syncedOnce = new Promise((resolve) =>
-      sync.subscribe(({ running, failure }) => !running && !failure && resolve(sync.stop())),
-    );
+      sync.subscribe(({ running, failure }) => !running && !failure && resolve()),
+    )
+      .then(sync.photosSent)
+      .then(sync.stop);
   });
   await setOffline(page, false);
   await page.evaluate(() => window.syncedOnce);

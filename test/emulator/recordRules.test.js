@@ -32,10 +32,7 @@ const VALUES = {
   },
   fields: {
     name: text(LIMITS.fieldName),
-    boundary: [
-      [JSON.stringify(Array(LIMITS.boundaryPoints).fill([-100 / 3, -100 / 7]))],
-      ['', { type: 'Polygon' }],
-    ],
+    boundary: [['x'.repeat(240000)], ['', 'x'.repeat(240001), { type: 'Polygon' }]],
     areaHa: range(LIMITS.minAreaHa, LIMITS.maxAreaHa, 0.001),
     createdAt: TIME,
   },
@@ -154,10 +151,34 @@ test('a season stays in its cell and a photo with its note', async () => {
     assert.ok(!(await (await created(name))({ updatedAt: LATER, ...move })));
 });
 
-test('without a newer time, a note can lose its field and change in no other way', async () => {
+test('without a newer time, a note can lose or regain its field and change in no other way', async () => {
   const mayBecome = await created('notes');
   assert.ok(!(await mayBecome({ fieldId: 'another' })));
   assert.ok(!(await mayBecome({ fieldId: null, title: 'Changed' })));
   assert.ok(!(await mayBecome({ fieldId: null, updatedAt: EARLIER })));
   assert.ok(await mayBecome({ fieldId: null }));
+  assert.ok(!(await mayBecome({ title: 'Changed' })));
+  assert.ok(await mayBecome({ fieldId: 'field' }));
+});
+
+test('without a newer time, a record can go with its parent and come back', async () => {
+  for (const name of ['seasons', 'preferences', 'photos']) {
+    const mayBecome = await created(name);
+    assert.ok(!(await mayBecome({ deletedAt: EDITED })), name);
+    assert.ok(!(await mayBecome({ deletedAt: LATER, updatedAt: EARLIER })), name);
+    assert.ok(await mayBecome({ deletedAt: LATER }), name);
+    assert.ok(!(await mayBecome({ updatedAt: EARLIER })), name);
+    assert.ok(await mayBecome({}), name);
+    assert.ok(await mayBecome({ deletedAt: LATER, updatedAt: LATER }), name);
+    assert.ok(!(await mayBecome({ updatedAt: LATER })), name);
+  }
+  for (const name of ['fields', 'notes'])
+    assert.ok(!(await (await created(name))({ deletedAt: LATER })), name);
+});
+
+test("a photo's tombstone may name its upload", async () => {
+  const mayBecome = await created('photos');
+  const deletion = { updatedAt: LATER, deletedAt: LATER };
+  assert.ok(!(await mayBecome({ ...deletion, remoteKey: 'x'.repeat(1025) })));
+  assert.ok(await mayBecome({ ...deletion, remoteKey: 'note/photo.jpg' }));
 });

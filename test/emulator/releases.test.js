@@ -13,6 +13,7 @@ for (const release of RELEASES)
 
     const oldPhone = await openPhone(t, sample, services);
     assert.ifError((await oldPhone.sync.run()).failure);
+    await oldPhone.sync.photosSent();
     assert.deepEqual(unsentWork(oldPhone.records.getState()), {
       waiting: [],
       refused: [],

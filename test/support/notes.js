@@ -6,7 +6,10 @@ export const textbox = (page, name) => page.getByRole('textbox', { name, exact: 
 
 export const coordinates = (page) => page.getByTestId('note-coordinates');
 export const syncNow = (page) =>
-  page.evaluate(() => window.fieldturn.session.getState().workspace.sync.run());
+  page.evaluate(() => {
+    const { sync } = window.fieldturn.session.getState().workspace;
+    return sync.run().then(sync.photosSent);
+  });
 
 export async function openFarm(page, fieldCount) {
   await openSignedIn(page, { farm: { fieldCount, seasonCount: 1 } });

@@ -1,13 +1,11 @@
-import { DELETED_WITH_FIELD } from '@fieldturn/contract';
+import { DELETED_WITH_FIELD, deletedWithParent, toDocument } from '@fieldturn/contract';
 import { FieldValue } from 'firebase-admin/firestore';
 import { accountRef, db } from '../shared/firebase.js';
 
 const PAGE = 150;
 
-function tombstoneOf(record, deletedAt) {
-  const updatedAt = new Date(Date.parse(record.updatedAt) + 1).toISOString();
-  return { id: record.id, userId: record.userId, updatedAt, deletedAt };
-}
+const tombstoneOf = (document, deletedAt) =>
+  toDocument(document.ref.parent.id, deletedWithParent(document.data(), deletedAt));
 
 /** Clears one page, and says whether there may be another. */
 async function clearPage(tx, account, fieldId) {
@@ -24,8 +22,7 @@ async function clearPage(tx, account, fieldId) {
   const syncedAt = FieldValue.serverTimestamp();
   // A note's updatedAt stays, so an edit of its text that is still on a phone wins later.
   for (const note of notes) tx.update(note.ref, { fieldId: null, syncedAt });
-  for (const each of others.flat())
-    tx.set(each.ref, { ...tombstoneOf(each.data(), deletedAt), syncedAt });
+  for (const each of others.flat()) tx.set(each.ref, { ...tombstoneOf(each, deletedAt), syncedAt });
   return pages.some((page) => page.size === PAGE);
 }
 

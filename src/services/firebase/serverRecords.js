@@ -13,6 +13,7 @@ import {
   where,
   writeBatch,
 } from 'firebase/firestore/lite';
+import pTimeout from 'p-timeout';
 import { codedError } from '../../domain/codedError.js';
 
 const TIMEOUT_MS = 60000;
@@ -28,14 +29,10 @@ const WRITE_FAILURES = {
 
 // Lite sets no deadline, and one request that hangs would hold up every later sync.
 function ask(request, failures) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(codedError('timeout')), TIMEOUT_MS);
-    request()
-      .then(resolve, (cause) =>
-        reject(codedError(failures[cause.code] ?? 'unreachable', {}, cause)),
-      )
-      .finally(() => clearTimeout(timer));
+  const answer = request().catch((cause) => {
+    throw codedError(failures[cause.code] ?? 'unreachable', {}, cause);
   });
+  return pTimeout(answer, { milliseconds: TIMEOUT_MS, message: codedError('timeout') });
 }
 
 const toMicros = ({ seconds, nanoseconds }) => seconds * 1e6 + Math.floor(nanoseconds / 1e3);

@@ -1,6 +1,6 @@
 import { codedError } from '../../domain/codedError.js';
-import { UNTRIED } from '../../domain/notes/photos.js';
 import { inTime } from './inTime.js';
+import { nextVersion, setRemoteKey } from './uploadState.js';
 
 // A removal is a `meta` record, since it must outlive the photo's own record and a restart.
 const PREFIX = 'photos-removal-';
@@ -8,15 +8,30 @@ const PREFIX = 'photos-removal-';
 const pendingRemovals = ({ meta }) => meta.all().filter(({ id }) => id.startsWith(PREFIX));
 
 /** Notes that a photo's file and upload are no longer wanted. */
-export function queueRemoval(tx, { id: photoId, localUri, remoteKey }) {
+function queueRemoval(tx, { id: photoId, localUri, remoteKey }) {
   if (!localUri && !remoteKey) return;
   const id = PREFIX + encodeURIComponent(remoteKey ?? localUri);
   tx.put('meta', { id, photoId, localUri, remoteKey });
 }
 
 export function removePhoto(tx, photo) {
+  // Past the version that an upload under way will write, even when this phone's clock is behind.
+  tx.put('photos', nextVersion(photo));
   tx.remove('photos', photo.id);
   queueRemoval(tx, photo);
+}
+
+/** Gives an upload that no photo names a tombstone of its own, so that a sign-out cannot lose it. */
+export function discardUpload(tx, { id: photoId, noteId, remoteKey }, time) {
+  removePhoto(tx, tx.save('photos', { id: `${photoId}-${time}`, noteId, remoteKey }));
+}
+
+/** Queues the removal of all that a photo's tombstone and this device's record of it name. */
+export function releaseCopies(tx, { id, remoteKey }, time) {
+  const mine = tx.stored('photos', id);
+  queueRemoval(tx, { id, remoteKey });
+  queueRemoval(tx, { id, localUri: mine?.localUri });
+  if (mine?.remoteKey && mine.remoteKey !== remoteKey) discardUpload(tx, mine, time);
 }
 
 async function finishRemoval({ records, files, mediaStore }, removal) {
@@ -47,7 +62,8 @@ export async function removeEveryUpload({ records, mediaStore }) {
     });
     // Should the account outlive this, its photos go up again.
     await records.transact((tx) => {
-      if (tx.tables.photos.get(id)) tx.save('photos', { id, ...UNTRIED, remoteKey: null });
+      const photo = tx.tables.photos.get(id);
+      if (photo) setRemoteKey(tx, photo, null);
     });
   }
 }

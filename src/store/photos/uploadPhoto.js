@@ -1,13 +1,14 @@
 import { codedError } from '../../domain/codedError.js';
-import { UNTRIED, afterFailure } from '../../domain/notes/photos.js';
+import { afterFailure } from '../../domain/notes/photos.js';
 import { inTime } from './inTime.js';
-import { queueRemoval } from './removals.js';
+import { discardUpload } from './removals.js';
+import { setRemoteKey } from './uploadState.js';
 
-function recordUpload(tx, id, remoteKey) {
-  const photo = tx.tables.photos.get(id);
+function recordUpload(tx, upload) {
+  const photo = tx.tables.photos.get(upload.id);
   // While it was on its way, the photo may have been deleted or sent by a later attempt.
-  if (!photo || photo.remoteKey) queueRemoval(tx, { id, remoteKey });
-  else tx.save('photos', { id, ...UNTRIED, uploadState: 'uploaded', remoteKey });
+  if (!photo || photo.remoteKey) discardUpload(tx, upload, Date.now());
+  else setRemoteKey(tx, photo, upload.remoteKey);
 }
 
 function recordFailure(tx, id) {
@@ -21,7 +22,7 @@ async function send({ records, files, mediaStore }, { id, noteId, localUri }) {
   if (!uri) throw codedError('picture-missing');
   const remoteKey = await mediaStore.put(noteId, uri);
   try {
-    await records.transact((tx) => recordUpload(tx, id, remoteKey));
+    await records.transact((tx) => recordUpload(tx, { id, noteId, remoteKey }));
   } catch (error) {
     // No record names this upload, so nothing else could ever remove it.
     await mediaStore.remove(remoteKey);

@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import { codedError } from '../../domain/codedError.js';
 import { UNTRIED, isOnlyHere, uploadWait } from '../../domain/notes/photos.js';
-import { watchRemoteDeletions } from './remoteDeletions.js';
 import { finishRemovals, removeEveryUpload } from './removals.js';
 import { uploadPhoto } from './uploadPhoto.js';
 
@@ -19,7 +18,6 @@ export function createPhotoUploads({ services: { mediaStore, network }, records,
       return change(tx);
     });
   const places = { records: { ...records, transact }, files, mediaStore };
-  const deletions = watchRemoteDeletions(places.records);
   const stopWatchingNetwork = mediaStore && network.watch((connected) => (online = connected));
 
   // Offline, no attempt is spent. The sync that follows a reconnection starts them again.
@@ -52,7 +50,6 @@ export function createPhotoUploads({ services: { mediaStore, network }, records,
 
   async function catchUp() {
     if (stopped) return;
-    await deletions.flush();
     await uploadDue();
     scheduleRetry();
     await finishRemovals(places);
@@ -81,16 +78,12 @@ export function createPhotoUploads({ services: { mediaStore, network }, records,
     /** Rejects if an upload remains. Nothing is uploaded again before the next sync. */
     removeAllUploads() {
       held = true;
-      return inTurn(async () => {
-        await deletions.flush();
-        if (mediaStore) await removeEveryUpload(places);
-      });
+      return inTurn(() => mediaStore && removeEveryUpload(places));
     },
 
     async stop() {
       stopped = true;
       clearTimeout(timer);
-      deletions.stop();
       stopWatchingNetwork?.();
     },
   };

@@ -18,8 +18,8 @@ export function useFarm() {
 
 /** Every crop that the farm has named, the user's own too, most used first. */
 export function useFarmCrops() {
-  const seasons = useRecords((state) => state.seasons.all());
-  const { ownCrops, sequences } = usePreferences();
+  const { seasons, preferences } = useFarm();
+  const { ownCrops, sequences } = preferences;
   return useMemo(() => {
     const uses = new Map(
       [...Object.keys(ownCrops), ...Object.values(sequences).flat()].map((crop) => [crop, 0]),

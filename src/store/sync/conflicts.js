@@ -1,5 +1,6 @@
-import { deleteField } from '../fields.js';
+import { removePhoto } from '../photos/removals.js';
 import { isUsable, takeCopy } from './copies.js';
+import { PARENTS } from './parents.js';
 import { unsentWork } from './unsent.js';
 
 export function markRefusedDirty(tx) {
@@ -12,8 +13,9 @@ export async function takeServerCopy({ records, server, now }, { collection, rec
   await records.transact((tx) => {
     if (tx.stored(collection, id)?.syncState !== 'conflict') return;
     if (copy && isUsable(collection, copy)) takeCopy(tx, collection, copy, now);
-    // The server never had this field, but it has accepted its seasons.
-    else if (collection === 'fields') deleteField(tx, id);
+    // The server never had this field or note, but it has accepted what belongs to it.
+    else if (PARENTS.some(({ parent }) => parent === collection)) tx.remove(collection, id);
+    else if (collection === 'photos') removePhoto(tx, tx.stored(collection, id));
     else tx.purge(collection, id);
   });
 }

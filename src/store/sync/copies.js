@@ -1,5 +1,7 @@
 import { COLLECTIONS } from '../../services/storage/collections.js';
+import { releaseCopies } from '../photos/removals.js';
 import { takeDeletion } from './deletions.js';
+import { backWithParent } from './parents.js';
 
 // Only this device knows a photo's file and, until it is uploaded, how the attempts went.
 const deviceOnlyKeys = (collection, { remoteKey }) =>
@@ -18,6 +20,9 @@ export const isUsable = (collection, copy) =>
 
 /** Makes the server's copy the device's. One that changes nothing is neither stored nor redrawn. */
 export function takeCopy(tx, collection, copy, now) {
+  if (collection === 'photos' && copy.deletedAt) releaseCopies(tx, copy, now());
+  const restored = backWithParent(tx, collection, copy);
+  if (restored) return tx.put(collection, { ...restored, syncState: 'dirty' });
   if (copy.deletedAt) return takeDeletion(tx, collection, copy, now);
   const mine = tx.stored(collection, copy.id) ?? {};
   const taken = { ...copy, syncState: 'synced' };

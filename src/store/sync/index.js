@@ -5,7 +5,7 @@ import { releaseOrphans } from './orphans.js';
 import { forgetCursors, pull } from './pull.js';
 import { push } from './push.js';
 import { createScheduler } from './scheduler.js';
-import { hasDirty } from './unsent.js';
+import { dirtyIn, hasDirty } from './unsent.js';
 
 const LAST_SYNC = 'sync-last';
 
@@ -14,7 +14,8 @@ export const lastSyncAt = (tables) => tables.meta.get(LAST_SYNC)?.at ?? null;
 /** Keeps one user's records and the server's alike. See docs/sync.md. */
 export function createSync({ records, server, photoUploads, sceneCache, now = Date.now }) {
   const link = { records, server, now };
-  let scenesCached;
+  let scenesCached, photosSent;
+  let stopped = false;
   let setAsideSeen = 0;
 
   // Rows that could not be read from the disk come back with a pull of everything.
@@ -24,15 +25,22 @@ export function createSync({ records, server, photoUploads, sceneCache, now = Da
     setAsideSeen = setAside;
   }
 
+  // Rows that this push leaves dirty start a sync of their own, as any edit does.
+  async function sendPhotos() {
+    await photoUploads.afterSync();
+    if (dirtyIn(records.getState().photos).length)
+      await scheduler.between(() => stopped || push(link));
+  }
+
   async function syncOnce() {
     await noteSetAside();
     await push(link);
     await pull(link);
     await releaseOrphans(link);
-    // It can take minutes, and what it misses it fetches after the next sync.
-    scenesCached = Promise.allSettled([sceneCache.afterSync()]);
-    await photoUploads.afterSync();
     await push(link);
+    // These can take minutes, so later syncs do not wait for them.
+    scenesCached = Promise.allSettled([sceneCache.afterSync()]);
+    photosSent = Promise.allSettled([sendPhotos()]);
     await records.transact((tx) => {
       forgetPastDeletions(tx, now);
       tx.put('meta', { id: LAST_SYNC, at: new Date(now()).toISOString() });
@@ -51,10 +59,13 @@ export function createSync({ records, server, photoUploads, sceneCache, now = Da
   return {
     ...scheduler,
 
-    /** As `run`, and then waits for the NDVI scenes too. */
+    /** Waits for the uploads and removals that the last sync began, and for their records' push. */
+    photosSent: async () => void (await photosSent),
+
+    /** As `run`, and then waits for the photos and the NDVI scenes too. */
     async runWithScenes() {
       const outcome = await scheduler.run();
-      await scenesCached;
+      await Promise.all([photosSent, scenesCached]);
       return outcome;
     },
 
@@ -69,6 +80,7 @@ export function createSync({ records, server, photoUploads, sceneCache, now = Da
     takeServerCopy: (change) => scheduler.between(() => takeServerCopy(link, change)),
 
     stop() {
+      stopped = true;
       stopWatching();
       scheduler.stop();
     },

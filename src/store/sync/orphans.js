@@ -1,26 +1,33 @@
-import { DELETED_WITH_FIELD } from '@fieldturn/contract';
-import { releaseField } from '../fields.js';
 import { mergeCopies } from './copies.js';
+import { PARENTS, withoutParent } from './parents.js';
 
-function missingFieldIds(tables) {
-  const ids = new Set();
-  for (const collection of [...DELETED_WITH_FIELD, 'notes'])
-    for (const { fieldId } of tables[collection].all()) if (fieldId) ids.add(fieldId);
-  return [...ids].filter((id) => !tables.fields.get(id));
+const orphansIn = (tables, { parent, key, children }) =>
+  children.flatMap((collection) =>
+    tables[collection]
+      .all()
+      .filter((record) => record[key] && !tables[parent].get(record[key]))
+      .map((record) => ({ collection, record, parentId: record[key] })),
+  );
+
+async function release({ records, server, now }, family) {
+  const ids = new Set(orphansIn(records.getState(), family).map(({ parentId }) => parentId));
+  if (!ids.size) return;
+  const parents = await server.read(family.parent, [...ids]);
+  const deletionTimes = new Map(parents.map(({ id, deletedAt }) => [id, deletedAt]));
+  await records.transact((tx) => {
+    mergeCopies(tx, family.parent, parents, now);
+    for (const { collection, record, parentId } of orphansIn(tx.tables, family)) {
+      const deletedAt = deletionTimes.get(parentId);
+      if (deletedAt)
+        tx.put(collection, { ...withoutParent(collection, record, deletedAt), syncState: 'dirty' });
+    }
+  });
 }
 
 /**
- * A phone that was offline can add to a field after the server has cleared up its deletion.
- * Whichever device meets such records finishes the job, but only on seeing the field's tombstone:
- * a field that is merely not here yet must keep its seasons.
+ * Clears up after deleted fields and notes. Whichever device meets their records does it, but only
+ * on seeing the server's tombstone: a deletion may yet lose, and a parent may not be here yet.
  */
-export async function releaseOrphans({ records, server, now }) {
-  const ids = missingFieldIds(records.getState());
-  if (!ids.length) return;
-  const fields = await server.read('fields', ids);
-  await records.transact((tx) => {
-    mergeCopies(tx, 'fields', fields, now);
-    for (const { id, deletedAt } of fields)
-      if (deletedAt && !tx.tables.fields.get(id)) releaseField(tx, id);
-  });
+export async function releaseOrphans(link) {
+  for (const family of PARENTS) await release(link, family);
 }

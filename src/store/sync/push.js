@@ -5,7 +5,8 @@ import { dirtyIn } from './unsent.js';
 
 const BATCH_RECORDS = 500;
 // A batch goes as commits side by side, so that the server checks them at the same time.
-const COMMIT_RECORDS = 125;
+const COMMITS_AT_ONCE = 4;
+const COMMIT_RECORDS = BATCH_RECORDS / COMMITS_AT_ONCE;
 // The rules judge a whole batch by one count, so this bounds an overshoot of the field limit.
 const BATCH_FIELDS = 50;
 // Far below Firestore's 10 MiB, so that a batch gets through on a weak signal.
@@ -84,16 +85,26 @@ async function pushCollection({ records, server, now }, collection) {
     await send(rows.slice(half));
   }
 
-  const dirty = dirtyIn(records.getState()[collection]);
-  // Deletions go first, as they make room under the field limit.
-  const batches = [
-    dirty.filter((row) => row.deletedAt),
-    dirty.filter((row) => !row.deletedAt),
-  ].flatMap((rows) => [...batchesOf(rows, isCounted ? BATCH_FIELDS : BATCH_RECORDS)]);
-  for (const batch of batches) {
-    if (countMayTrail && batch !== batches[0]) await catchUpCount();
-    await allEnded([...batchesOf(batch, COMMIT_RECORDS)].map(send));
+  async function sendDirty(size) {
+    const dirty = dirtyIn(records.getState()[collection]);
+    // Deletions go first, as they make room under the field limit.
+    const batches = [
+      dirty.filter((row) => row.deletedAt),
+      dirty.filter((row) => !row.deletedAt),
+    ].flatMap((rows) => [...batchesOf(rows, size)]);
+    for (const batch of batches) {
+      if (countMayTrail && batch !== batches[0]) await catchUpCount();
+      try {
+        await allEnded([...batchesOf(batch, COMMIT_RECORDS)].map(send));
+      } catch (error) {
+        if (error.code !== 'timeout' || batch.length === 1) throw error;
+        // On a slow uplink the same batch would time out for ever. These go one commit at a time.
+        return sendDirty(Math.ceil(batch.length / COMMITS_AT_ONCE));
+      }
+    }
   }
+
+  await sendDirty(isCounted ? BATCH_FIELDS : BATCH_RECORDS);
 }
 
 /** Sends every dirty row. Each ends as synced, replaced by a newer copy, or in conflict. */

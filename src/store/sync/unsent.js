@@ -1,4 +1,7 @@
 import { SYNCED_COLLECTIONS } from '@fieldturn/contract';
+import pTimeout from 'p-timeout';
+import { isOnlyHere } from '../../domain/notes/photos.js';
+import { allDrafts } from '../noteDrafts.js';
 
 const PATIENCE_MS = 20000;
 
@@ -9,9 +12,13 @@ export const hasDirty = (tables) =>
 
 /** What exists only on this phone: `waiting` and `refused` changes, and `photos` not uploaded. */
 export function unsentWork(tables) {
-  const photos = new Set(tables.photos.all().filter((each) => each.localUri && !each.remoteKey));
+  const isWanted = ({ noteId }) => !tables.notes.stored(noteId)?.deletedAt;
+  const photos = new Set(tables.photos.all().filter(isOnlyHere).filter(isWanted));
   const changes = SYNCED_COLLECTIONS.flatMap((collection) =>
-    tables[collection].unsynced().map((record) => ({ collection, record })),
+    tables[collection]
+      .unsynced()
+      .filter(isWanted)
+      .map((record) => ({ collection, record })),
   );
   return {
     waiting: changes.filter(({ record }) => record.syncState === 'dirty' && !photos.has(record)),
@@ -20,11 +27,17 @@ export function unsentWork(tables) {
   };
 }
 
-/** What is still only on this phone after a try at syncing, which a weak signal cannot drag out. */
+/**
+ * What a sign-out would lose after a try at syncing, which a weak signal cannot drag out.
+ * An unfinished note counts as a change, and its pictures as photos.
+ */
 export async function unsentAfterSync({ sync, records }) {
-  await new Promise((resolve) => {
-    const timer = setTimeout(resolve, PATIENCE_MS);
-    sync.run().then(() => resolve(clearTimeout(timer)));
-  });
-  return unsentWork(records.getState());
+  await pTimeout(sync.run().then(sync.photosSent), { milliseconds: PATIENCE_MS, message: false });
+  const { waiting, refused, photos } = unsentWork(records.getState());
+  const drafts = allDrafts(records.getState().meta);
+  return {
+    waiting: [...waiting, ...drafts.map((record) => ({ collection: 'meta', record }))],
+    refused,
+    photos: [...photos, ...drafts.flatMap((draft) => draft.added)],
+  };
 }

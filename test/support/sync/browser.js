@@ -5,9 +5,10 @@ export const syncStatus = (page) => page.getByTestId('sync-status');
 
 /** Waits for a whole sync that works. */
 export async function syncNow(page) {
-  const failure = await page.evaluate(
-    async () => (await window.fieldturn.session.getState().workspace.sync.run()).failure?.code,
-  );
+  const failure = await page.evaluate(async () => {
+    const { sync } = window.fieldturn.session.getState().workspace;
+    return (await sync.run().finally(sync.photosSent)).failure?.code;
+  });
   expect(failure).toBeUndefined();
 }
 

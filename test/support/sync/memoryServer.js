@@ -2,8 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   DELETED_WITH_FIELD,
   PULLED_COLLECTIONS,
+  deletedWithParent,
   fromDocument,
   toDocument,
+  wentWithParent,
 } from '@fieldturn/contract';
 import { codedError } from '../../../src/domain/codedError.js';
 
@@ -13,10 +15,14 @@ const compare = (a, b) => a.micros - b.micros || (b.id && a.id > b.id ? 1 : -1);
 
 function mayReplace(collection, old, sent) {
   if (collection === 'messages') return false;
+  if (sent.updatedAt !== old.updatedAt) return sent.updatedAt > old.updatedAt;
+  if (collection !== 'notes')
+    return old.deletedAt ? wentWithParent(old) && !sent.deletedAt : wentWithParent(sent);
   const { syncedAt, ...before } = old;
-  const onlyLosesField =
-    collection === 'notes' && isDeepStrictEqual(sent, { ...before, fieldId: null });
-  return sent.updatedAt > old.updatedAt || onlyLosesField;
+  return (
+    [sent.fieldId, old.fieldId].includes(null) &&
+    isDeepStrictEqual(sent, { ...before, fieldId: sent.fieldId })
+  );
 }
 
 /**
@@ -76,10 +82,8 @@ export function memoryServer(now = Date.now) {
           [...folders[name].values()].filter((each) => deletedAt && each.fieldId === fieldId);
         for (const note of ofField('notes')) server.put('notes', { ...note, fieldId: null });
         for (const name of DELETED_WITH_FIELD)
-          for (const each of ofField(name)) {
-            const updatedAt = new Date(Date.parse(each.updatedAt) + 1).toISOString();
-            server.put(name, toDocument(name, { ...each, updatedAt, deletedAt }));
-          }
+          for (const each of ofField(name))
+            server.put(name, toDocument(name, deletedWithParent(each, deletedAt)));
       }
       untriggered.clear();
     },

@@ -6,7 +6,11 @@ import { saveNote } from '../../../src/store/notes.js';
 import { keepPictures } from '../../../src/store/photos/pictures.js';
 import { createPhotoUploads } from '../../../src/store/photos/uploads.js';
 import { openRecordStore } from '../../../src/store/recordStore.js';
+import { takeCopy } from '../../../src/store/sync/copies.js';
+import { releaseOrphans } from '../../../src/store/sync/orphans.js';
+import { push } from '../../../src/store/sync/push.js';
 import { memoryFiles, memoryStorage } from '../../support/memoryDevice.js';
+import { memoryServer } from '../../support/sync/memoryServer.js';
 
 export const MINUTE = 60000;
 export const PICTURE = Uint8Array.of(1, 2, 3);
@@ -22,6 +26,7 @@ export const VALUES = {
 /** A phone in memory on the test's clock. `beforePut` and `beforeRemove` may throw or wait. */
 export async function openPhone(t, { withMediaStore = true } = {}) {
   t.mock.timers.enable({ apis: ['setTimeout', 'Date'], now: Date.UTC(2027, 4, 1) });
+  const server = memoryServer();
   const disk = memoryFiles();
   const local = localMediaStore({ files: disk, newId: randomUUID });
   const namesIn = (folder) => [...disk.contents.keys()].filter((name) => name.startsWith(folder));
@@ -88,14 +93,19 @@ export async function openPhone(t, { withMediaStore = true } = {}) {
       return noteId;
     },
 
-    /** What a sync does when the server accepts everything. */
+    /** Takes in a deletion that another device made. */
+    async hearOfDeletion(collection, record) {
+      const time = new Date(Date.now() - 1).toISOString();
+      const { id, remoteKey } = record;
+      const tombstone = { id, remoteKey, updatedAt: time, deletedAt: time };
+      server.put(collection, tombstone);
+      await phone.records.transact((tx) => takeCopy(tx, collection, tombstone, Date.now));
+    },
+
+    /** A sync with nothing to pull, and so late that it need remember no deletion. */
     async sync() {
-      await phone.records.transact((tx) => {
-        for (const collection of ['notes', 'photos'])
-          for (const record of tx.tables[collection].unsynced())
-            if (record.deletedAt) tx.purge(collection, record.id);
-            else tx.put(collection, { ...record, syncState: 'synced' });
-      });
+      const link = { records: phone.records, server, now: () => Date.now() + MINUTE };
+      for (const step of [push, releaseOrphans, push]) await step(link);
       await phone.uploads.afterSync();
     },
 

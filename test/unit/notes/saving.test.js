@@ -40,7 +40,7 @@ test('a note and its photos outlast a restart, in order and by relative name', a
 for (const [end, remaining] of [
   [saveNote, ({ added }) => [added]],
   [discardDraft, ({ saved }) => [saved]],
-  [deleteNote, () => []],
+  [deleteNote, ({ saved }) => [saved]],
 ])
   test(`${end.name} loses nothing when it fails, and ends the draft when it works`, async (t) => {
     const { phone, draft, saved, added } = await withSwap(t);

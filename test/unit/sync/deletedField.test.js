@@ -46,3 +46,29 @@ for (const order of ['before', 'after'])
     await syncInTurn(...(order === 'before' ? [other] : []), deleter, other, deleter);
     for (const device of [deleter, other]) assertOnlyNotesRemain(device, ['Thistles']);
   });
+
+for (const order of ['before', 'after'])
+  test(`a later rename that arrives ${order} the deletion keeps all of the field`, async (t) => {
+    let time = Date.now();
+    const now = () => (time += 10);
+    const [server, deleter, renamer] = await openDevices(t, { now }, { now });
+    await renamer.save('fields', { id: 'field' });
+    await renamer.save('seasons', { id: 'season' });
+    await renamer.save('preferences', { id: 'choice', fieldId: 'field' });
+    await renamer.save('notes', { id: 'note' });
+    await syncInTurn(renamer, deleter);
+    await deleter.records.transact((tx) => deleteField(tx, 'field'));
+    await renamer.save('fields', { id: 'field', name: 'Kept' });
+    if (order === 'after') await syncInTurn(deleter);
+    server.finishTriggers();
+    await syncInTurn(renamer, deleter, renamer);
+    for (const device of [deleter, renamer]) {
+      assert.equal(device.get('fields', 'field').name, 'Kept');
+      assert.deepEqual(
+        ['seasons', 'preferences', 'notes']
+          .flatMap(device.all)
+          .map((each) => [each.fieldId, each.syncState]),
+        Array(3).fill(['field', 'synced']),
+      );
+    }
+  });
