@@ -23,7 +23,11 @@ export const writeCell = (tx, cell) => tx.save('seasons', cell);
 export function saveCell(tx, changes, today) {
   const before = readCell(tx, changes);
   const sameCrop = changes.crop === undefined || changes.crop === before.crop;
-  const after = { ...(sameCrop ? before : { ...EMPTY_CELL, isPlan: true }), ...changes, id: before.id };
+  const after = {
+    ...(sameCrop ? before : { ...EMPTY_CELL, isPlan: true }),
+    ...changes,
+    id: before.id,
+  };
   if (after.year !== yearOf(today)) after.isPlan = after.year > yearOf(today);
   if (!after.crop) Object.assign(after, EMPTY_CELL);
   if (sameContent(before, after)) return null;

@@ -17,6 +17,7 @@ Object.assign(process.env, {
   FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${TEST_PORTS.auth}`,
   CLOUD_TASKS_EMULATOR_HOST: `${HOST}:${TEST_PORTS.tasks}`,
   METADATA_SERVER_DETECTION: 'none',
+  GCE_METADATA_HOST: `${HOST}:${TEST_PORTS.standins}`,
 });
 
 const addresses = { host: HOST, ports: TEST_PORTS };

@@ -1,7 +1,7 @@
 // A boundary while it is drawn: `rings` that are not closed, the outline first and then its holes.
 // A spot, `{ ring, index }`, names a point. Each change keeps the sketch `before` it, for undo.
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { boundaryProblem, closeRing } from './boundary.js';
+import { boundaryProblem, closeRing, roundPoint } from './boundary.js';
 import { ringsMeet } from './crossings.js';
 import { metresBetween, metresToEdge } from './geometry.js';
 
@@ -9,7 +9,6 @@ import { metresBetween, metresToEdge } from './geometry.js';
 export const TANGLED = ['crosses-itself', 'cuts-hole'];
 
 // Seven decimals are about a centimetre.
-const rounded = (position) => position.map((degrees) => Number(degrees.toFixed(7)));
 
 export const startSketch = (boundary) => ({
   rings: boundary ? boundary.coordinates.map((ring) => closeRing(ring).slice(0, -1)) : [[]],
@@ -20,7 +19,7 @@ export const boundaryOf = ({ rings }) => ({ type: 'Polygon', coordinates: rings.
 
 function splice(sketch, { ring, index }, removed, ...added) {
   const points = [...sketch.rings[ring]];
-  points.splice(index, removed, ...added.map(rounded));
+  points.splice(index, removed, ...added.map(roundPoint));
   const rings = sketch.rings
     .map((each, i) => (i === ring ? points : each))
     .filter((each, i) => i === 0 || each.length >= 3);
