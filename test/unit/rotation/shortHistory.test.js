@@ -17,3 +17,9 @@ test('after one known season, a cereal is not first suggested after itself', () 
   for (const { fieldId, crop } of seasons.slice(0, 5))
     assert.notEqual(suggestCrops({ fields, seasons }, fieldId, 2027)[0].crop, crop);
 });
+
+test('one known crop is not suggested again inside its break', () => {
+  const seasons = [{ fieldId: 'f0', year: 2026, crop: 'winter-rape' }];
+  const warned = suggestCrops({ fields, seasons }, 'f0', 2028).filter(({ warning }) => warning);
+  assert.deepEqual(warned, []);
+});

@@ -46,7 +46,7 @@ function weigh(profile, findings, { history, year, habits, short, carried }) {
   const { crop } = profile;
   const warnings = findings.filter(isWarning);
   const leeways = warnings.map(({ rule, later }) =>
-    habits.crops.has(crop) && !later ? habits.leewayOf(profile, rule) : null,
+    habits.hasSequences && habits.crops.has(crop) && !later ? habits.leewayOf(profile, rule) : null,
   );
   const suits = (earlier, next, found) =>
     (gradeOf(earlier, next) === GRADE.good ? FACTOR.goodPair : 1) * (found ? FACTOR.hint : 1);
