@@ -3,7 +3,7 @@ import { randomLcg } from 'd3-random';
 /** A grade of predecessor on one hectare, in hectares off target: little more than a tie-break. */
 export const FINAL_WEIGHT = 0.04;
 // The tie-breaks steer the search, but count for less still in choosing its result.
-const IN_RESULT = { fairness: 0.02, weight: 0.015 };
+const IN_RESULT = { fairness: 0.008, weight: 0.015 };
 // When targets do not add up to the land, many plans tie, and their proportions must decide first.
 const CARE_IF_UNBALANCED = 0.2;
 export const ROUNDING = 1e-9;
@@ -48,6 +48,6 @@ export class Draft {
     const cost = this.ledger.cost(IN_RESULT.fairness) + this.care * IN_RESULT.weight * this.penalty;
     if (this.best && cost > this.best.cost - ROUNDING) return;
     const leaves = this.fields.map((field) => field.leaf);
-    this.best = { cost, leaves, unfairHa: this.ledger.unfairHa() };
+    this.best = { cost, leaves };
   }
 }

@@ -2,6 +2,7 @@ import { sumBy } from '../../../collect.js';
 import { sow } from './choices.js';
 import { Draft, FINAL_WEIGHT } from './draft.js';
 import { firstPlan } from './firstPlan.js';
+import { isNearBest } from './floor.js';
 import { Ledger } from './ledger.js';
 import { replan } from './replan.js';
 import { swapCrops } from './swap.js';
@@ -9,14 +10,14 @@ import { swapCrops } from './swap.js';
 // A round of annealing goes from a start to END. Heat is in mean fields, slack in a season's land.
 // The first round cares for predecessors. Later ones are needed only where targets are hard to hit.
 const FIRST_START = { heat: 0.3, weight: 0.35, slack: 0.1 };
-const LATER_START = { heat: 0.8, weight: 0.12, slack: 0.1 };
+const LATER_START = { heat: 0.8, weight: 0.06, slack: 0.1 };
 const END = { heat: 0.015, weight: FINAL_WEIGHT, slack: 0.01 };
 const STAGES = { warm: 7, cold: 2 };
-const EACH_STAGE = { swapsPerField: 20, mostSwaps: 300, groups: 8, growthEachRound: 0.8 };
+const EACH_STAGE = { swapsPerField: 20, mostSwaps: 300, groups: 8, growthEachRound: 0.45 };
 const GROUP = { fewest: 2, most: 4, noise: 0.5 };
 
-// The search ends near enough to target, or when this many rounds have ended equally near.
-const NEAR_ENOUGH = { atFirst: 0.006, eachRound: 0.0007, atMost: 0.009 };
+// The search ends near enough to the best possible, or when this many rounds have ended alike.
+const NEAR_ENOUGH = { atFirst: 0.007, eachRound: 0.0005, atMost: 0.009 };
 const AGREEMENT = { rounds: 5, within: 0.001 };
 // Small farms are the hard ones: few ways of adding their fields up come near the targets.
 const ROUNDS = { most: 10, timesFields: 400 };
@@ -66,13 +67,14 @@ function* anneal(draft, round, landHa) {
 }
 
 /** Whether to stop, given the results of the rounds so far, best first. */
-function isSettled([best, ...others], landHa) {
-  const shareOf = (missHa) => missHa / 2 / landHa;
+function isSettled([best, ...others], { problem, fields, landHa }) {
+  // A hectare in the wrong place is missed twice.
+  const missHaOf = (share) => 2 * share * landHa;
   const { atFirst, eachRound, atMost } = NEAR_ENOUGH;
-  const agreeing = others.filter(({ cost }) => shareOf(cost - best.cost) < AGREEMENT.within);
+  const marginHa = missHaOf(Math.min(atMost, atFirst + others.length * eachRound));
+  const agreeing = others.filter(({ cost }) => cost - best.cost < missHaOf(AGREEMENT.within));
   return (
-    shareOf(best.unfairHa) < Math.min(atMost, atFirst + others.length * eachRound) ||
-    agreeing.length + 1 >= AGREEMENT.rounds
+    agreeing.length + 1 >= AGREEMENT.rounds || isNearBest(problem, fields, best.leaves, marginHa)
   );
 }
 
@@ -89,6 +91,6 @@ export function* search(problem) {
   do {
     results.push(yield* anneal(draft, results.length, landHa));
     results.sort((a, b) => a.cost - b.cost);
-  } while (results.length < mostRounds && !isSettled(results, landHa));
+  } while (results.length < mostRounds && !isSettled(results, { problem, fields, landHa }));
   results[0].leaves.forEach(({ picks }, i) => sow(problem, fields[i].plot, picks));
 }

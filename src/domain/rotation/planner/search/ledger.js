@@ -69,9 +69,4 @@ export class Ledger {
     }
     return total;
   }
-
-  /** The hectares by which the crops miss their shares of the land. */
-  unfairHa() {
-    return this.over.reduce((total, ha, slot) => total + Math.abs(ha - this.fairOver[slot]), 0);
-  }
 }
