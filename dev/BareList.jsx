@@ -13,7 +13,7 @@ export const BareList = ({ length }) => (
     getItemLayout={getItemLayout}
     windowSize={5}
     strictMode
-    testID="bare-list"
+    id="bare-list"
   />
 );
 

@@ -93,7 +93,7 @@ test('a clash is shown before and after the pick, and can be accepted or ruled a
   await page.getByRole('button', { name: /^Oilseed rape/ }).click();
   for (const shown of ['2', '1']) {
     await button(page, 'Fewer: Seasons of break').click();
-    await expect(page.locator('[aria-live=polite]').first()).toHaveText(shown);
+    await expect(page.getByTestId('stepper-value').first()).toHaveText(shown);
   }
   await expectCell(page, 'Long Acre', 2028, 'Oilseed rape, plan');
 });

@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { Circle, Path, Rect, Text } from 'react-native-svg';
-import { colours, fonts, radii } from '../../constants/theme.js';
+import { colours, radii } from '../../constants/theme.js';
 import { cropColour } from '../../domain/crops/index.js';
 import { fitLabel } from './fitLabel.js';
 
@@ -11,15 +12,7 @@ function Label({ text, x, y, width, fontSize }) {
   const lineHeight = size * 1.25;
   const firstBaseline = y - ((lines.length - 1) * lineHeight) / 2 + size * 0.36;
   return lines.map((line, i) => (
-    <Text
-      key={i}
-      x={x}
-      y={firstBaseline + i * lineHeight}
-      fontFamily={fonts.medium}
-      fontSize={size}
-      fill={colours.text}
-      textAnchor="middle"
-    >
+    <Text key={i} x={x} y={firstBaseline + i * lineHeight} fontSize={size}>
       {line}
     </Text>
   ));
@@ -39,12 +32,15 @@ const Mark = ({ x, y, fill, strokes }) => (
 );
 
 /** One season of one field, drawn in a box of an Svg. */
-export function CellShape({
-  cell: { crop, planned, warning, selected },
+export const CellShape = memo(function CellShape({
+  crop,
+  planned,
+  warning,
+  selected,
   text,
-  box,
   fontSize,
   editable,
+  ...box
 }) {
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   return (
@@ -76,4 +72,4 @@ export function CellShape({
       )}
     </>
   );
-}
+});

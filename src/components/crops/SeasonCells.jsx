@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
-import Svg from 'react-native-svg';
-import { colours } from '../../constants/theme.js';
+import Svg, { G } from 'react-native-svg';
+import { colours, fonts } from '../../constants/theme.js';
 import { useFormat } from '../../store/format.js';
 import { CellShape } from './CellShape.jsx';
 import { cellSpeech } from './cellSpeech.js';
@@ -52,16 +52,18 @@ export function SeasonCells({ name, cells, cellWidth, onPress, onLongPress }) {
   return (
     <View style={[styles.row, size]}>
       <Svg aria-hidden {...size} style={styles.drawing}>
-        {cells.map((cell, i) => (
-          <CellShape
-            key={cell.year}
-            cell={cell}
-            text={cell.crop && nameOf(cell.crop)}
-            box={boxAt(i)}
-            fontSize={fontSize}
-            editable={!!onPress}
-          />
-        ))}
+        <G fontFamily={fonts.medium} fill={colours.text} textAnchor="middle">
+          {cells.map(({ year, ...cell }, i) => (
+            <CellShape
+              key={year}
+              {...cell}
+              text={cell.crop && nameOf(cell.crop)}
+              {...boxAt(i)}
+              fontSize={fontSize}
+              editable={!!onPress}
+            />
+          ))}
+        </G>
       </Svg>
       {cells.map(target)}
     </View>

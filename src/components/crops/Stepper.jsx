@@ -19,7 +19,9 @@ export function Stepper({ label, detail, value, text = value, min, max, onChange
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText kind="heading">{text}</AppText>
+      <AppText kind="heading" testID="stepper-value">
+        {text}
+      </AppText>
       <IconButton
         icon="add-circle-outline"
         size={30}

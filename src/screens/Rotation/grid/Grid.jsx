@@ -1,5 +1,6 @@
+import { LegendList } from '@legendapp/list/react-native';
 import { useCallback } from 'react';
-import { Animated, FlatList, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { FLOATING_CLEARANCE } from '../../../components/index.js';
 import { colours } from '../../../constants/theme.js';
 import { GridHeader } from './GridHeader.jsx';
@@ -7,8 +8,10 @@ import { GridRow } from './GridRow.jsx';
 import { useSeasonScroll } from './useSeasonScroll.js';
 
 const NO_YEARS = [];
+const ROWS_AT_FIRST = 9;
 const keyOf = (row) => row.field.id;
 
+// Rows are recycled, since mounting one's drawing takes longer than a frame on a slow phone.
 export function Grid({ rows, allRows, layout, selection, taps, onYear }) {
   const { pin, yearsOnScreen, scrollerProps } = useSeasonScroll(layout);
   const { rowHeight } = layout;
@@ -23,10 +26,7 @@ export function Grid({ rows, allRows, layout, selection, taps, onYear }) {
     ),
     [selection, layout, taps, pin, yearsOnScreen],
   );
-  const getItemLayout = useCallback(
-    (_, index) => ({ length: rowHeight, offset: rowHeight * index, index }),
-    [rowHeight],
-  );
+  const sizeOfRow = useCallback(() => rowHeight, [rowHeight]);
 
   return (
     <Animated.ScrollView
@@ -44,18 +44,21 @@ export function Grid({ rows, allRows, layout, selection, taps, onYear }) {
     >
       <View style={{ width: layout.contentWidth }}>
         <GridHeader {...{ rows, allRows, layout, pin, onYear }} selecting={!!selection} />
-        <FlatList
+        <LegendList
           data={rows}
           keyExtractor={keyOf}
           renderItem={renderItem}
-          getItemLayout={getItemLayout}
-          initialNumToRender={12}
-          windowSize={5}
-          strictMode
+          extraData={renderItem}
+          recycleItems
+          getFixedItemSize={sizeOfRow}
+          estimatedItemSize={rowHeight}
+          estimatedListSize={{ width: layout.contentWidth, height: ROWS_AT_FIRST * rowHeight }}
+          maintainVisibleContentPosition={false}
+          style={styles.grid}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.rows}
-          testID="grid-rows"
+          id="grid-rows"
         />
       </View>
     </Animated.ScrollView>
