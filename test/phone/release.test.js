@@ -54,6 +54,8 @@ test("a saved scene is drawn on Google's map from its file, north-east corner fi
 
 test('a crop picked in the grid reaches AsyncStorage', async () => {
   await openTab('Rotation');
+  const rows = screen.UNSAFE_getAllByProps({ id: 'grid-rows' }).at(-1);
+  await fireEventAsync(rows, 'layout', { nativeEvent: { layout: { width: 750, height: 600 } } });
   await tap(new RegExp(`^U křížku, ${NEXT_YEAR},`));
   await fill('Search, or type your own crop', 'linseed');
   await tap(/^Linseed/);
