@@ -262,3 +262,12 @@ test('a history that is open says so when its field is deleted elsewhere', async
   );
   await expect(page.getByText('This field has been deleted.')).toBeVisible();
 });
+
+test('rows that scroll into view are whole and take taps once the list rests', async ({ page }) => {
+  await openGrid(page, { fieldCount: 60, seasonCount: 4 });
+  await gridCell(page, 'Barn Close', 2027).hover();
+  await page.mouse.wheel(0, 5000);
+  await setCell(page, 'Wood End 3', 2024, 'oats');
+  await expectCell(page, 'Wood End 3', 2024, 'Oats, sown');
+  await expect(page.getByTestId('grid').locator('text', { hasText: 'Oats' })).toHaveCount(1);
+});

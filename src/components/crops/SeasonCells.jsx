@@ -16,9 +16,10 @@ export function useCellSize() {
 
 /**
  * One row of the grid. `cells` are `{ year, crop, planned, warning, selected }`, and `name` is the
- * field's, for screen readers. `onPress` and `onLongPress` get the year.
+ * field's, for screen readers. `onPress` and `onLongPress` get the year. A row that is only
+ * scrolling past draws its `glimpsedYears` alone, and takes no taps.
  */
-export function SeasonCells({ name, cells, cellWidth, onPress, onLongPress }) {
+export function SeasonCells({ name, cells, cellWidth, glimpsedYears, onPress, onLongPress }) {
   const format = useFormat();
   const { height, fontSize } = useCellSize();
   const nameOf = cellWidth < SHORT_NAMES_BELOW ? format.cropShort : format.crop;
@@ -53,19 +54,22 @@ export function SeasonCells({ name, cells, cellWidth, onPress, onLongPress }) {
     <View style={[styles.row, size]}>
       <Svg aria-hidden {...size} style={styles.drawing}>
         <G fontFamily={fonts.medium} fill={colours.text} textAnchor="middle">
-          {cells.map(({ year, ...cell }, i) => (
-            <CellShape
-              key={year}
-              {...cell}
-              text={cell.crop && nameOf(cell.crop)}
-              {...boxAt(i)}
-              fontSize={fontSize}
-              editable={!!onPress}
-            />
-          ))}
+          {cells.map(
+            ({ year, ...cell }, i) =>
+              (!glimpsedYears || glimpsedYears.includes(year)) && (
+                <CellShape
+                  key={year}
+                  {...cell}
+                  text={cell.crop && nameOf(cell.crop)}
+                  {...boxAt(i)}
+                  fontSize={fontSize}
+                  editable={!!onPress}
+                />
+              ),
+          )}
         </G>
       </Svg>
-      {cells.map(target)}
+      {!glimpsedYears && cells.map(target)}
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { FLOATING_CLEARANCE } from '../../../components/index.js';
 import { colours } from '../../../constants/theme.js';
 import { GridHeader } from './GridHeader.jsx';
 import { GridRow } from './GridRow.jsx';
+import { createMotion } from './motion.js';
 import { useSeasonScroll } from './useSeasonScroll.js';
 
 const NO_YEARS = [];
@@ -14,6 +15,7 @@ const keyOf = (row) => row.field.id;
 // Rows are recycled, since mounting one's drawing takes longer than a frame on a slow phone.
 export function Grid({ rows, allRows, layout, selection, taps, onYear }) {
   const { pin, yearsOnScreen, scrollerProps } = useSeasonScroll(layout);
+  const [motion] = useState(createMotion);
   const { rowHeight } = layout;
 
   const renderItem = useCallback(
@@ -21,10 +23,10 @@ export function Grid({ rows, allRows, layout, selection, taps, onYear }) {
       <GridRow
         row={item}
         selectedYears={selection && (selection.get(item.field.id) ?? NO_YEARS)}
-        {...{ layout, taps, pin, yearsOnScreen }}
+        {...{ layout, taps, pin, yearsOnScreen, motion }}
       />
     ),
-    [selection, layout, taps, pin, yearsOnScreen],
+    [selection, layout, taps, pin, yearsOnScreen, motion],
   );
   const sizeOfRow = useCallback(() => rowHeight, [rowHeight]);
 
@@ -50,6 +52,7 @@ export function Grid({ rows, allRows, layout, selection, taps, onYear }) {
           renderItem={renderItem}
           extraData={renderItem}
           recycleItems
+          onScroll={motion.onScroll}
           getFixedItemSize={sizeOfRow}
           estimatedItemSize={rowHeight}
           estimatedListSize={{ width: layout.contentWidth, height: ROWS_AT_FIRST * rowHeight }}

@@ -5,6 +5,7 @@ import { AppText, Touchable } from '../../../components/index.js';
 import { colours } from '../../../constants/theme.js';
 import { cellsOf } from '../../../domain/grid/cells.js';
 import { useFormat } from '../../../store/format.js';
+import { useIsPassing } from './motion.js';
 import { PinnedCell } from './PinnedCell.jsx';
 
 export const GridRow = memo(function GridRow({
@@ -14,8 +15,10 @@ export const GridRow = memo(function GridRow({
   taps,
   pin,
   yearsOnScreen,
+  motion,
 }) {
   const format = useFormat();
+  const passing = useIsPassing(motion);
   const { id, name, areaHa } = row.field;
   const cells = cellsOf(row, layout.years, layout.today);
 
@@ -46,6 +49,7 @@ export const GridRow = memo(function GridRow({
             ? cells.map((cell) => ({ ...cell, selected: selectedYears.includes(cell.year) }))
             : cells
         }
+        glimpsedYears={passing ? yearsOnScreen() : undefined}
         cellWidth={layout.cellWidth}
         onPress={(year) => taps.cell(id, year)}
         onLongPress={(year) => taps.hold(id, [year])}
