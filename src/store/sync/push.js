@@ -6,7 +6,6 @@ import { dirtyIn } from './unsent.js';
 const BATCH_RECORDS = 500;
 // A batch goes as commits side by side, so that the server checks them at the same time.
 const COMMITS_AT_ONCE = 4;
-const COMMIT_RECORDS = BATCH_RECORDS / COMMITS_AT_ONCE;
 // The rules judge a whole batch by one count, so this bounds an overshoot of the field limit.
 const BATCH_FIELDS = 50;
 // Far below Firestore's 10 MiB, so that a batch gets through on a weak signal.
@@ -27,6 +26,8 @@ function* batchesOf(rows, size) {
 
 async function pushCollection({ records, server, now }, collection) {
   const isCounted = collection === 'fields';
+  const batchSize = isCounted ? BATCH_FIELDS : BATCH_RECORDS;
+  const commitSize = Math.ceil(batchSize / COMMITS_AT_ONCE);
   let countMayTrail = isCounted;
 
   // A row that was edited while its push was under way is passed over, and so stays dirty.
@@ -95,7 +96,7 @@ async function pushCollection({ records, server, now }, collection) {
     for (const batch of batches) {
       if (countMayTrail && batch !== batches[0]) await catchUpCount();
       try {
-        await allEnded([...batchesOf(batch, COMMIT_RECORDS)].map(send));
+        await allEnded([...batchesOf(batch, commitSize)].map(send));
       } catch (error) {
         if (error.code !== 'timeout' || batch.length === 1) throw error;
         // On a slow uplink the same batch would time out for ever. These go one commit at a time.
@@ -104,7 +105,7 @@ async function pushCollection({ records, server, now }, collection) {
     }
   }
 
-  await sendDirty(isCounted ? BATCH_FIELDS : BATCH_RECORDS);
+  await sendDirty(batchSize);
 }
 
 /** Sends every dirty row. Each ends as synced, replaced by a newer copy, or in conflict. */
