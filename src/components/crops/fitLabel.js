@@ -5,6 +5,7 @@ const emsOfLetter = (letter) => (NARROW.test(letter) ? 0.33 : WIDE.test(letter) 
 const emsOf = (text) => [...text].reduce((ems, letter) => ems + emsOfLetter(letter), 0);
 
 const SMALLEST_FONT = 9.5;
+const WRAP_MARGIN = 10;
 
 function evenSplit(text) {
   const words = text.match(/[^ -]*[ -]|[^ -]+/g);
@@ -23,7 +24,7 @@ function shortened(line, ems) {
 }
 
 function fit(text, width, fontSize) {
-  if (emsOf(text) * fontSize <= width) return { lines: [text], fontSize };
+  if (emsOf(text) * fontSize <= width - WRAP_MARGIN) return { lines: [text], fontSize };
   const lines = evenSplit(text);
   const size = Math.max(
     SMALLEST_FONT,

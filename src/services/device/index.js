@@ -26,6 +26,7 @@ export const deviceServices = {
   MapSurface,
   DatePicker,
   nativeAnimation: true,
+  keyboardScrolling: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' },
   newId: randomUUID,
   share: (message) => Share.share({ message }),
   openUrl: (url) => Linking.openURL(url),

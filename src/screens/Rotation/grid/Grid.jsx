@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { FLOATING_CLEARANCE } from '../../../components/index.js';
 import { colours } from '../../../constants/theme.js';
+import { useServices } from '../../../store/context.js';
 import { GridHeader } from './GridHeader.jsx';
 import { GridRow } from './GridRow.jsx';
 import { createMotion } from './motion.js';
@@ -15,6 +16,7 @@ const keyOf = (row) => row.field.id;
 // Rows are recycled, since mounting one's drawing takes longer than a frame on a slow phone.
 export function Grid({ rows, allRows, layout, selection, taps, onYear }) {
   const { pin, yearsOnScreen, scrollerProps } = useSeasonScroll(layout);
+  const { keyboardScrolling } = useServices();
   const [motion] = useState(createMotion);
   const { rowHeight } = layout;
 
@@ -58,8 +60,7 @@ export function Grid({ rows, allRows, layout, selection, taps, onYear }) {
           estimatedListSize={{ width: layout.contentWidth, height: ROWS_AT_FIRST * rowHeight }}
           maintainVisibleContentPosition={false}
           style={styles.grid}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          {...keyboardScrolling}
           contentContainerStyle={styles.rows}
           id="grid-rows"
         />
