@@ -26,6 +26,7 @@ export function SearchBox({ label, value, onChangeText, style, ...input }) {
         placeholderTextColor={colours.muted}
         value={text}
         onChangeText={type}
+        maxFontSizeMultiplier={1.3}
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}

@@ -33,7 +33,11 @@ export function GridHeader({ rows, allRows, layout, pin, selecting, onYear }) {
           style={[styles.season, { width: layout.cellWidth }]}
         >
           <View style={[styles.year, year === yearOf(layout.today) && styles.now]}>
-            <AppText kind={layout.fitAll ? 'tag' : 'label'} centred maxFontSizeMultiplier={1.2}>
+            <AppText
+              kind={layout.fitAll ? 'tag' : 'label'}
+              centred
+              maxFontSizeMultiplier={layout.fitAll ? 1 : 1.2}
+            >
               {year}
             </AppText>
           </View>
