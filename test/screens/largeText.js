@@ -11,7 +11,11 @@ export function enlargeText(scale) {
     return Infinity;
   }
 
-  const texts = [...document.querySelectorAll('#root :is([dir=auto], span):not([data-enlarged])')];
+  for (const element of document.querySelectorAll('[data-enlarged]'))
+    Object.assign(element.style, { fontSize: '', lineHeight: '' });
+  const texts = [...document.querySelectorAll('#root :is([dir=auto], span)')].filter(
+    (element) => limitOf(element) > 1,
+  );
   const sizes = texts.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const scaled = (size) => `${parseFloat(size) * Math.min(scale, limitOf(element))}px`;
