@@ -10,3 +10,5 @@ export function groupBy(items, keyOf) {
 }
 
 export const sumBy = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
+
+export const sumOfAreas = (items) => sumBy(items, (item) => item.areaHa);

@@ -1,15 +1,13 @@
-import { groupBy, sumBy } from '../collect.js';
+import { groupBy, sumOfAreas } from '../collect.js';
 import { historiesOf, lastBefore } from './history.js';
 import { diversificationOf } from './rules/diversification.js';
 import { entryOf } from './rules/profile.js';
 import { overShares } from './rules/shares.js';
 
-const areaOf = (items) => sumBy(items, (item) => item.areaHa);
-
 const areasByCrop = (cells) =>
   [...groupBy(cells, (cell) => cell.profile?.crop)]
     .filter(([crop]) => crop)
-    .map(([crop, group]) => ({ crop, areaHa: areaOf(group), fieldCount: group.length }));
+    .map(([crop, group]) => ({ crop, areaHa: sumOfAreas(group), fieldCount: group.length }));
 
 /** How one season divides the farm. Land last under a crop that stays in place is not arable. */
 export function seasonAreas({ fields, preferences }, histories, year) {
@@ -20,7 +18,7 @@ export function seasonAreas({ fields, preferences }, histories, year) {
   const arable = cells.filter((cell) => !(cell.profile ?? lastBefore(cell.history, year))?.stays);
   // A farm of one field cannot share its land out.
   const overShare =
-    arable.length > 1 ? overShares(areasByCrop(arable), areaOf(arable), preferences) : [];
+    arable.length > 1 ? overShares(areasByCrop(arable), sumOfAreas(arable), preferences) : [];
   return {
     cells,
     arable,
@@ -35,7 +33,7 @@ function changedShare(arable, year) {
   const changed = known.filter(
     ({ profile, history }) => kindOf(profile) !== kindOf(history.get(year - 1)),
   );
-  return known.length ? areaOf(changed) / areaOf(known) : null;
+  return known.length ? sumOfAreas(changed) / sumOfAreas(known) : null;
 }
 
 /**
@@ -51,13 +49,13 @@ export function summariseSeason(farm, year) {
   const last = byCrop(seasonAreas(farm, histories, year - 1).crops);
   const targets = farm.preferences?.targets?.[year] ?? {};
   const wanted = Object.keys(targets).filter((crop) => targets[crop] > 0);
-  const totalHa = areaOf(cells);
+  const totalHa = sumOfAreas(cells);
 
   return {
     year,
     totalHa,
-    arableHa: areaOf(arable),
-    unplannedHa: areaOf(cells.filter((cell) => !cell.profile)),
+    arableHa: sumOfAreas(arable),
+    unplannedHa: sumOfAreas(cells.filter((cell) => !cell.profile)),
     crops: [...new Set([...now.keys(), ...wanted, ...last.keys()])]
       .map((crop) => {
         const { areaHa = 0, fieldCount = 0 } = now.get(crop) ?? {};

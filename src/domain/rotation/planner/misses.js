@@ -1,9 +1,7 @@
-import { sumBy } from '../../collect.js';
+import { sumOfAreas } from '../../collect.js';
 
 // A miss is explained once it passes both of these shares, of the target and of the land.
 const NOTABLE = { ofTarget: 0.05, ofLand: 0.01 };
-
-const areaOf = (plots) => sumBy(plots, (plot) => plot.areaHa);
 
 /** By how much a season's targets pass its land, or 0 when they about agree. */
 export const excessOf = ({ targetHa, landHa }) =>
@@ -14,7 +12,7 @@ function missOf({ targetHa, fairHa, filledHa }, { year, landHa }, profile, { tak
   const notable = Math.max(NOTABLE.ofTarget * Math.min(targetHa, fairHa), NOTABLE.ofLand * landHa);
   if (filledHa > targetHa + notable) return { reason: 'already-filled', areaHa: filledHa };
 
-  const plannedHa = filledHa + areaOf(taken);
+  const plannedHa = filledHa + sumOfAreas(taken);
   const miss = (reason, movable, gapHa) => ({
     reason: movable.some((plot) => plot.areaHa <= gapHa) ? reason : 'whole-fields',
     areaHa: Math.abs(plannedHa - targetHa),
@@ -25,8 +23,8 @@ function missOf({ targetHa, fairHa, filledHa }, { year, landHa }, profile, { tak
   const shortHa = Math.min(targetHa, fairHa) - plannedHa;
   if (shortHa <= notable) return null;
   const suitable = others.filter(({ judge }) => judge.penaltyOf(year, profile) < Infinity);
-  return areaOf(suitable) < shortHa
-    ? { reason: 'no-room', areaHa: plannedHa + areaOf(suitable) }
+  return sumOfAreas(suitable) < shortHa
+    ? { reason: 'no-room', areaHa: plannedHa + sumOfAreas(suitable) }
     : miss('contested', suitable, shortHa);
 }
 
@@ -40,7 +38,7 @@ export function seasonTotals(season, { plots, profiles }) {
     return {
       crop: slot.crop,
       targetHa: slot.targetHa,
-      plannedHa: slot.filledHa + areaOf(taken),
+      plannedHa: slot.filledHa + sumOfAreas(taken),
       miss: missOf(slot, season, profiles[i], { taken, others }),
     };
   });

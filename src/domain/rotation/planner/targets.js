@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../../collect.js';
+import { groupBy, sumBy, sumOfAreas } from '../../collect.js';
 import { isRotated, profileOf } from '../rules/profile.js';
 import { leftOutOf, scopeOf } from './scope.js';
 
@@ -48,9 +48,8 @@ function capacityOf(profiles) {
 
 // One known field says nothing of what the other forty should grow.
 function shareWithHistory({ plots }) {
-  const areaOf = (some) => sumBy(some, (plot) => plot.areaHa);
   const open = plots.filter((plot) => plot.open.length);
-  return open.length ? areaOf(open.filter((plot) => plot.history.size)) / areaOf(open) : 1;
+  return open.length ? sumOfAreas(open.filter((plot) => plot.history.size)) / sumOfAreas(open) : 1;
 }
 
 function soundMix(scope, preferences) {
