@@ -93,6 +93,11 @@ test('on a farm small enough to try every plan, none is a point nearer to target
   const three = (arbitrary) => fc.tuple(arbitrary, arbitrary, arbitrary);
   const anyLine = fc.constantFrom('wheat wheat', 'rape wheat', 'wheat rape', 'pea', 'maize', '');
   const anyAreas = three(fc.integer({ min: 1, max: 40 }));
+  const hardToAnneal = [
+    ['rape wheat', 'maize', 'wheat wheat'],
+    [16, 31, 37],
+    [23, 9, 17],
+  ];
 
   return fc.assert(
     fc.asyncProperty(three(anyLine), anyAreas, anyAreas, async (lines, areas, wanted) => {
@@ -116,6 +121,6 @@ test('on a farm small enough to try every plan, none is a point nearer to target
       assertNear(plan.offTarget, offTargetOf(farm, options, plan.seasons));
       assert.ok(plan.offTarget < least + 0.01);
     }),
-    { seed: 3, numRuns: 40 },
+    { seed: 3, numRuns: 60, examples: [hardToAnneal] },
   );
 });

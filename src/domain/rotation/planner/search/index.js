@@ -1,6 +1,7 @@
 import { sumBy } from '../../../collect.js';
 import { sow } from './choices.js';
 import { Draft, FINAL_WEIGHT } from './draft.js';
+import { hasFewPlans, tryEveryPlan } from './everyPlan.js';
 import { firstPlan } from './firstPlan.js';
 import { isNearBest } from './floor.js';
 import { Ledger } from './ledger.js';
@@ -78,13 +79,8 @@ function isSettled([best, ...others], { problem, fields, landHa }) {
   );
 }
 
-/** Finds the plan and writes it into the plots' histories. It yields wherever it can be paused. */
-export function* search(problem) {
-  const ledger = new Ledger(problem);
-  const fields = yield* firstPlan(problem, ledger);
-  if (!fields.length) return;
-
-  const draft = new Draft(problem, fields, ledger);
+function* bestOfRounds(problem, draft) {
+  const { fields } = draft;
   const landHa = sumBy(problem.seasons, (season) => season.landHa);
   const mostRounds = Math.min(ROUNDS.most, ROUNDS.timesFields / fields.length);
   const results = [];
@@ -92,5 +88,16 @@ export function* search(problem) {
     results.push(yield* anneal(draft, results.length, landHa));
     results.sort((a, b) => a.cost - b.cost);
   } while (results.length < mostRounds && !isSettled(results, { problem, fields, landHa }));
-  results[0].leaves.forEach(({ picks }, i) => sow(problem, fields[i].plot, picks));
+  return results[0];
+}
+
+/** Finds the plan and writes it into the plots' histories. It yields wherever it can be paused. */
+export function* search(problem) {
+  const ledger = new Ledger(problem);
+  const fields = yield* firstPlan(problem, ledger);
+  if (!fields.length) return;
+
+  const draft = new Draft(problem, fields, ledger);
+  const best = yield* hasFewPlans(draft) ? tryEveryPlan(draft) : bestOfRounds(problem, draft);
+  best.leaves.forEach(({ picks }, i) => sow(problem, fields[i].plot, picks));
 }
