@@ -1,7 +1,7 @@
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 
 // Stored ids derive from this value, so it can never change.
-const NAMESPACE = '7c1e0f5a-3b52-4d0c-9a67-5e2f8b41d6c3';
+const NAMESPACE = parse('7c1e0f5a-3b52-4d0c-9a67-5e2f8b41d6c3');
 
 // Two offline phones that fill one cell must write one record, so these ids are not random.
 export const seasonId = (fieldId, year) => v5(`season/${fieldId}/${year}`, NAMESPACE);

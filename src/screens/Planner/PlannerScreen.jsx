@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -25,8 +25,10 @@ import { usePlanRequest } from './usePlanRequest.js';
 export function PlannerScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useToday();
-  const farm = useFarm();
-  const gridRows = useGridRows();
+  const current = { farm: useFarm(), gridRows: useGridRows() };
+  // Using the plan changes the farm, and a screen that is closing need not plan that one too.
+  const [held, hold] = useState(null);
+  const { farm, gridRows } = held ?? current;
   const { setCells } = useRotationEdits();
   const request = usePlanRequest(farm);
   const { plan, error, years, working } = usePlan(farm, request.options);
@@ -38,8 +40,14 @@ export function PlannerScreen({ navigation }) {
     [gridRows, plan, preferences, today],
   );
 
-  const [apply, applying] = useAction(async () => {
-    const count = await setCells(cellsToWrite(plan), { preferences: request.targetsToSave });
+  const [apply] = useAction(async () => {
+    hold(current);
+    const count = await setCells(cellsToWrite(plan), { preferences: request.targetsToSave }).catch(
+      (failure) => {
+        hold(null);
+        throw failure;
+      },
+    );
     allowLeaving();
     navigation.goBack();
     showToast(t('rotation.changed', { count }));
@@ -52,8 +60,8 @@ export function PlannerScreen({ navigation }) {
       footer={
         <Button
           icon="checkmark-circle"
-          label={working && !applying ? t('planner.working') : t('planner.use')}
-          busy={working || applying}
+          label={working ? t('planner.working') : t('planner.use')}
+          busy={working || !!held}
           disabled={!plan?.seasons.length}
           onPress={apply}
         />
