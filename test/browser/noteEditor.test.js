@@ -9,10 +9,10 @@ import {
   openFarm,
   saveNote,
   startNote,
-  syncNow,
   textbox,
   uploadsOf,
 } from '../support/notes.js';
+import { syncNow } from '../support/sync/browser.js';
 
 test('GPS places a new note in its field, and a moved note is offered the field under it', async ({
   page,

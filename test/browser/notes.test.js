@@ -8,6 +8,7 @@ import {
   test,
 } from '../support/browserTest.js';
 import { adminDb } from '../support/emulator.js';
+import { openField } from '../support/fields.js';
 import { tapMap } from '../support/map.js';
 import {
   addNotes,
@@ -19,17 +20,12 @@ import {
   openFarm,
   saveNote,
   startNote,
-  syncNow,
   textbox,
   uploadsOf,
 } from '../support/notes.js';
+import { syncNow } from '../support/sync/browser.js';
 
 const COORDINATES = /^-?\d+\.\d{5}, -?\d+\.\d{5}$/;
-
-async function openField(page, { name }) {
-  await openTab(page, 'Fields');
-  await page.getByRole('button', { name }).click();
-}
 
 async function onServer({ userId }, collection) {
   const { docs } = await adminDb.collection(`users/${userId}/${collection}`).get();
@@ -49,7 +45,8 @@ test('acceptance check 5: a note with two photos and a new field name, made offl
   await expect(button(page, 'Photo 2 of 2')).toBeVisible();
   await tapMap(page, 0.5, 0.5);
   await saveNote(page);
-  await openField(page, field);
+  await openTab(page, 'Fields');
+  await openField(page, field.name);
   await button(page, 'Edit field').click();
   await textbox(page, 'Field name').fill('Wheat north');
   await button(page, 'Save').click();
@@ -138,7 +135,8 @@ test("acceptance check 12: a deleted field's three notes remain, with no field",
   page,
 }) => {
   const [field] = await openFarm(page, 1);
-  await openField(page, field);
+  await openTab(page, 'Fields');
+  await openField(page, field.name);
   await tapMap(page, 0.5, 0.5);
   await expect(coordinates(page)).toHaveText(COORDINATES);
   await textbox(page, 'Title').fill('Thistles');

@@ -5,12 +5,6 @@ export const noteCards = (page) => page.getByTestId('note-card');
 export const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 export const coordinates = (page) => page.getByTestId('note-coordinates');
-export const syncNow = (page) =>
-  page.evaluate(() => {
-    const { sync } = window.fieldturn.session.getState().workspace;
-    return sync.run().then(sync.photosSent);
-  });
-
 export async function openFarm(page, fieldCount) {
   await openSignedIn(page, { farm: { fieldCount, seasonCount: 1 } });
   return recordsOf(page, 'fields');
