@@ -1,3 +1,4 @@
+import { seasonId } from '@fieldturn/contract';
 import { groupBy } from '../../src/domain/collect.js';
 import { isCatalogueCrop } from '../../src/domain/crops/index.js';
 import {
@@ -13,6 +14,7 @@ import { gridCell, setCell, typeCrop } from '../support/grid.js';
 import { importFile } from '../support/importFile.js';
 import { newWarnings } from '../support/plans.js';
 import { hasSamples, samplePath } from '../support/samples.js';
+import { saveRecord } from '../support/sync/browser.js';
 
 const tick = (page, name) => page.getByRole('checkbox', { name });
 const area = (page, name) => page.getByRole('textbox', { name });
@@ -49,6 +51,8 @@ test('the Spen farm is planned to 2029, edited, undone and restarted', async ({ 
   expect(await grownFrom(page, 2027)).toEqual([]);
 
   await button(page, 'Plan for me').click();
+  await expect(page.getByText(/^No crop is entered for 2027 on \d+\sha/)).toBeVisible();
+  await tick(page, '2027').check();
   await expect(page.getByLabel('new warnings: 0')).toBeVisible();
   await expect(page.getByLabel(/^on target: (99|100)%$/)).toBeVisible();
   await applyPlan(page);
@@ -125,7 +129,7 @@ test('a farm with no history is planned, then one field is redone, in acres', as
   await openPlanner(page, { fieldCount: 2, seasonCount: 0 });
   await applyPlan(page);
   const first = await grown(page);
-  expect(first).toHaveLength(6);
+  expect(first).toHaveLength(4);
 
   await openTab(page, 'Account');
   await page.getByRole('button', { name: 'Hectares' }).click();
@@ -146,10 +150,36 @@ test('a farm with no history is planned, then one field is redone, in acres', as
   await applyPlan(page);
 
   const { id } = (await recordsOf(page, 'fields')).find(({ name }) => name === 'Long Acre');
-  const redone = (cell) => (cell.fieldId === id && cell.year > 2027 ? 'Quinoa' : cell.crop);
+  const redone = (cell) => (cell.fieldId === id ? 'Quinoa' : cell.crop);
   expect(await cropsOf(page)).toEqual(
     Object.fromEntries(first.map((cell) => [cell.id, redone(cell)])),
   );
   const { value } = (await recordsOf(page, 'preferences')).find(({ key }) => key === '2028');
   expect(value.Quinoa).toBeCloseTo(40.47);
+});
+
+test('redoing plans keeps a crop that was sown this autumn for next season', async ({ page }) => {
+  await openOffline(page);
+  await page.clock.setSystemTime('2027-11-20T10:00+01:00');
+  await page.evaluate(() => window.fieldturn.addFarm({ fieldCount: 2, seasonCount: 0 }));
+  const [sown, planned] = (await recordsOf(page, 'fields')).map(({ id: fieldId }, i) => ({
+    id: seasonId(fieldId, 2028),
+    fieldId,
+    year: 2028,
+    crop: 'spelt',
+    sowingDate: i ? null : '2027-10-05',
+    harvestDate: null,
+    isPlan: true,
+  }));
+  for (const cell of [sown, planned]) await saveRecord(page, 'seasons', cell);
+  await page.reload();
+
+  await openTab(page, 'Rotation');
+  await button(page, 'Plan for me').click();
+  await tick(page, '2028').check();
+  await tick(page, 'Redo existing plans').check();
+  await area(page, 'Spelt').fill('0');
+  await applyPlan(page);
+  expect(await grown(page)).toContainEqual(expect.objectContaining(sown));
+  expect((await cropsOf(page))[planned.id]).not.toBe('spelt');
 });

@@ -3,6 +3,7 @@ const PAST_COLUMNS = 3;
 const COLUMNS = 6;
 // Oilseed rape, the first of the winter crops, is sown from August.
 const FIRST_AUTUMN_DAY = '08-01';
+const LAST_SPRING_DAY = '05-31';
 
 export const yearOf = (date) => Number(date.slice(0, 4));
 
@@ -11,11 +12,15 @@ export const gridYears = (today) =>
 
 export const seasonOfSowing = (date) => yearOf(date) + (date.slice(5) >= FIRST_AUTUMN_DAY ? 1 : 0);
 
+export const isSpringSowingOver = (today) => today.slice(5) > LAST_SPRING_DAY;
+
+export const isSownBy = (season, date) => Boolean(season?.sowingDate) && season.sowingDate <= date;
+
 /** Whether a cell is still a plan today. Time passing changes this without any write. */
 export function isPlanned(season, today) {
   if (!season?.crop) return false;
   if (season.year !== yearOf(today)) return season.year > yearOf(today);
-  return season.isPlan && !(season.sowingDate && season.sowingDate <= today);
+  return season.isPlan && !isSownBy(season, today);
 }
 
 /** Why these dates cannot belong to the season, or null. */

@@ -90,4 +90,5 @@ export default {
     'bad-target':
       'Jeden z uložených cílů není výměra. Zadejte ho znovu, nebo se vraťte k obvyklým výměrám.',
   },
+  late: 'Pro rok {{year}} chybí plodina na {{area}}. Nejprve zadejte, co už je zaseto, aby na to plán navázal.',
 };

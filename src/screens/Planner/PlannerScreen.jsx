@@ -9,6 +9,8 @@ import {
   useLeaveGuard,
 } from '../../components/index.js';
 import { cellsToWrite, previewRows } from '../../domain/planning/preview.js';
+import { yearOf } from '../../domain/seasons/index.js';
+import { useFormat } from '../../store/format.js';
 import { useRotationEdits } from '../../store/rotation/edits.js';
 import { useFarm } from '../../store/rotation/farm.js';
 import { useGridRows } from '../../store/rotation/rows.js';
@@ -24,6 +26,7 @@ import { usePlanRequest } from './usePlanRequest.js';
 
 export function PlannerScreen({ navigation }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const today = useToday();
   const current = { farm: useFarm(), gridRows: useGridRows() };
   // Using the plan changes the farm, and a screen that is closing need not plan that one too.
@@ -69,6 +72,11 @@ export function PlannerScreen({ navigation }) {
     >
       <PreviewList rows={rows} years={years} empty={plan?.empty}>
         <ScopeChips request={request} />
+        {request.lateHa > 0 && (
+          <Notice
+            text={t('planner.late', { year: yearOf(today), area: format.area(request.lateHa) })}
+          />
+        )}
         {error ? (
           <Notice tone="fault" text={errorText(error, 'planner')} />
         ) : isIdle ? (

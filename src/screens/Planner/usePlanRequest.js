@@ -1,15 +1,16 @@
 import { useMemo, useState } from 'react';
 import { meanAreas, targetsFrom } from '../../domain/planning/areas.js';
-import { yearsToPlan } from '../../domain/planning/years.js';
+import { firstOffer } from '../../domain/planning/years.js';
 import { outlinePlan } from '../../domain/rotation/index.js';
-import { isPlanned } from '../../domain/seasons/index.js';
+import { isPlanned, isSownBy, yearOf } from '../../domain/seasons/index.js';
 import { useToday } from '../../store/today.js';
 
 /** What the user has `chosen`, and the planner's `options` that follow from it. */
 export function usePlanRequest(farm) {
   const today = useToday();
+  const [offer] = useState(() => firstOffer(farm, today));
   const [initial] = useState(() => ({
-    years: yearsToPlan(farm, today),
+    years: offer.years,
     include: {},
     redo: false,
     leaveSpare: false,
@@ -19,14 +20,21 @@ export function usePlanRequest(farm) {
   const { years, include, redo, leaveSpare, ownTargets } = chosen;
 
   const plans = useMemo(
-    () => farm.seasons.filter((season) => years.includes(season.year) && isPlanned(season, today)),
+    () =>
+      farm.seasons.filter(
+        (season) =>
+          years.includes(season.year) && isPlanned(season, today) && !isSownBy(season, today),
+      ),
     [farm, years, today],
   );
   const scope = useMemo(
     () => ({ years, include, redo: redo ? plans : [] }),
     [years, include, redo, plans],
   );
-  const outline = useMemo(() => outlinePlan(farm, scope), [farm, scope]);
+  const outline = useMemo(
+    () => outlinePlan(farm, { ...scope, thisYear: yearOf(today) }),
+    [farm, scope, today],
+  );
   const targets = useMemo(() => targetsFrom(ownTargets, outline), [ownTargets, outline]);
   const hasSpare = outline.land.some((land) => meanAreas(targets, [land]).excessHa < 0);
   const options = useMemo(
@@ -42,6 +50,7 @@ export function usePlanRequest(farm) {
     outline,
     options,
     hasSpare,
+    lateHa: offer.lateHa,
     hasPlans: plans.length > 0,
     isEdited: ownTargets !== initial.ownTargets || include !== initial.include,
     targetsToSave: years

@@ -10,8 +10,8 @@ import {
   targetsFrom,
 } from '../../../src/domain/planning/areas.js';
 import { cellsToWrite, previewRows } from '../../../src/domain/planning/preview.js';
-import { yearsToPlan } from '../../../src/domain/planning/years.js';
-import { planRotation } from '../../../src/domain/rotation/index.js';
+import { firstOffer } from '../../../src/domain/planning/years.js';
+import { outlinePlan, planRotation } from '../../../src/domain/rotation/index.js';
 import { openRecordStore } from '../../../src/store/recordStore.js';
 import { createEditHistory } from '../../../src/store/rotation/editHistory.js';
 import { memoryStorage } from '../../support/memoryDevice.js';
@@ -31,10 +31,36 @@ const lands = [
 ];
 
 test('the seasons offered first can still be sown and have land left', () => {
-  assert.deepEqual(yearsToPlan(farmOf(['pea']), today), [2027, 2028, 2029]);
-  assert.deepEqual(yearsToPlan(farmOf(['pea']), '2027-09-01'), [2028, 2029]);
-  assert.deepEqual(yearsToPlan(farmOf(['| pea', 'pasture', 'Pigs']), today), [2028, 2029]);
-  assert.deepEqual(yearsToPlan(farmOf(['| pea rye oats']), today), [2028, 2029]);
+  const [all, ahead] = [
+    [2027, 2028, 2029],
+    [2028, 2029],
+  ];
+  const wheatIsIn = ['wheat pea | wheat', 'pea wheat | rape', 'rape wheat'];
+  for (const [lines, date, offer] of [
+    [wheatIsIn, today, { years: all, lateHa: 0 }],
+    [wheatIsIn, '2027-06-01', { years: ahead, lateHa: 10 }],
+    [['wheat pea', 'pea wheat'], today, { years: ahead, lateHa: 20 }],
+    [['| pea', 'pasture', 'Pigs'], today, { years: ahead, lateHa: 0 }],
+    [['| pea rye oats'], today, { years: ahead, lateHa: 0 }],
+  ])
+    assert.deepEqual(firstOffer(farmOf(lines), date), offer, `${lines} on ${date}`);
+});
+
+test("once this season's winter crops are entered, its empty land starts with spring crops", () => {
+  const addedTo = (lines) => {
+    const { targets, land } = outlinePlan(farmOf(lines), { years: [2027], thisYear: 2027 });
+    const grows = ([crop, areaHa]) => areaHa > (land[0].filled.get(crop) ?? 0);
+    return Object.entries(targets[2027])
+      .filter(grows)
+      .map(([crop]) => crop)
+      .sort();
+  };
+  assert.deepEqual(addedTo(['wheat pea | wheat', 'pea wheat | rape', 'rape wheat']), ['pea']);
+  assert.deepEqual(addedTo(['rye rape | wheat', 'rape wheat | rye', 'wheat rye']), [
+    'grain-maize',
+    'pea',
+    'spring-barley',
+  ]);
 });
 
 test('saved targets replace the usual ones, against the land that their crops share', () => {

@@ -1,5 +1,5 @@
 import { groupBy, sumBy, sumOfAreas } from '../../collect.js';
-import { isRotated, profileOf } from '../rules/profile.js';
+import { isAutumnSown, isRotated, profileOf } from '../rules/profile.js';
 import { leftOutOf, scopeOf } from './scope.js';
 
 const RECENT_SEASONS = 4;
@@ -64,18 +64,27 @@ function soundMix(scope, preferences) {
   return mix;
 }
 
+/** Once most of a season's usual winter crops are entered, the rest of its land is for spring. */
+function afterAutumn(needs, { kept, mix }, preferences) {
+  const sownInSpring = (areas) =>
+    new Map([...areas].filter(([crop]) => !isAutumnSown(crop, preferences)));
+  const autumnHa = (areas) => totalOf(areas) - totalOf(sownInSpring(areas));
+  if (autumnHa(needs) > autumnHa(kept)) return needs;
+  return [needs, mix, STARTER_MIX].map(sownInSpring).find(totalOf);
+}
+
 /** Targets that share each year's land out as the farm's recent seasons did. They add up to it. */
-export function usualTargets(scope, preferences) {
+export function usualTargets(scope, preferences, thisYear) {
   const mix = soundMix(scope, preferences);
   return Object.fromEntries(
     scope.land.map(({ year, openHa, filled }) => {
       const kept = new Map([...filled].filter(([crop]) => profileOf(crop, preferences).species));
       const wanted = scaled(mix, openHa + totalOf(kept));
-      const needs = [...wanted].map(([crop, ha]) => [
-        crop,
-        Math.max(0, ha - (kept.get(crop) ?? 0)),
-      ]);
-      const targets = scaled(new Map(needs), openHa);
+      const needs = new Map(
+        [...wanted].map(([crop, ha]) => [crop, Math.max(0, ha - (kept.get(crop) ?? 0))]),
+      );
+      const sowable = year === thisYear ? afterAutumn(needs, { kept, mix }, preferences) : needs;
+      const targets = scaled(sowable, openHa);
       for (const [crop, ha] of kept) add(targets, crop, ha);
       const largestFirst = [...targets].filter(([, ha]) => ha > 0).sort(([, a], [, b]) => b - a);
       return [year, Object.fromEntries(largestFirst)];
@@ -84,10 +93,10 @@ export function usualTargets(scope, preferences) {
 }
 
 /** What a plan starts from: the usual `targets`, each year's `land`, and the fields `leftOut`. */
-export function outlinePlan(farm, options) {
+export function outlinePlan(farm, { thisYear, ...options }) {
   const scope = scopeOf(farm, options);
   return {
-    targets: usualTargets(scope, farm.preferences),
+    targets: usualTargets(scope, farm.preferences, thisYear),
     land: scope.land,
     leftOut: leftOutOf(scope.plots),
   };

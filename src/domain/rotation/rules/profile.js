@@ -78,4 +78,6 @@ export const ruledOutOn = (fieldId, preferences) => entryOf(preferences?.ruledOu
 /** Whether the rules know the crop and it takes its turn with others. */
 export const isRotated = ({ species, stays }) => Boolean(species) && !stays;
 
+export const isAutumnSown = (crop, preferences) => profileOf(crop, preferences).isAutumnSown;
+
 export const staysInPlace = (crop, preferences) => profileOf(crop, preferences).stays;
