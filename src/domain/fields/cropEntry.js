@@ -1,11 +1,11 @@
 // The crop and sowing date of a field's form, and the cells of the rotation that they become.
 import { seasonIn } from '../grid/cells.js';
-import { isPlanned, seasonForEntry, seasonOfSowing, yearOf } from '../seasons/index.js';
+import { isPlanned, isSownBy, seasonForEntry, seasonOfSowing, yearOf } from '../seasons/index.js';
 
 /** The season whose crop is in the ground: this year's, until the next one's has been sown. */
 export function standingYear(seasons, today) {
   const next = seasonIn(seasons, yearOf(today) + 1);
-  return next?.sowingDate && next.sowingDate <= today ? next.year : yearOf(today);
+  return isSownBy(next, today) ? next.year : yearOf(today);
 }
 
 /**
@@ -31,6 +31,7 @@ export function cellsForEntry(entry, initial) {
   const { crop, sowingDate, cropGiven, alsoGrown } = entry;
   if (!cropGiven && sowingDate === initial.sowingDate) return [];
   const year = seasonForEntry(entry.year, sowingDate);
+  if (!cropGiven && year === entry.year) return [{ year, sowingDate }];
   const cell = { year, crop, sowingDate, ...(cropGiven && { isPlan: false }) };
   const leavesSeason = year !== entry.year && crop === initial.crop && !alsoGrown;
   return leavesSeason ? [{ year: entry.year, crop: null }, cell] : [cell];

@@ -63,3 +63,11 @@ test('the form wants a name of 1–60 characters and a sowing date that fits a c
   ])
     assert.equal(await problemOf(values), problem);
 });
+
+test('a new sowing date alone leaves the crop to whoever changed it meanwhile', () => {
+  const initial = startEntry([{ year: 2026, crop: 'pea', updatedAt: TODAY }], TODAY);
+  const sowingDate = '2026-04-02';
+  assert.deepEqual(cellsForEntry({ ...initial, sowingDate }, initial), [
+    { year: 2026, sowingDate },
+  ]);
+});
