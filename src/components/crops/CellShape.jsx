@@ -46,6 +46,8 @@ export const CellShape = memo(function CellShape({
   return (
     <>
       <Rect
+        // On iOS a shape keeps its dashes when they are taken away.
+        key={planned}
         {...box}
         rx={radii.cell}
         fill={crop ? cropColour(crop) : colours.greyWash}
