@@ -1,5 +1,7 @@
 const MARKER = 'journal';
 const STAGED = 'staged/';
+// AsyncStorage compares each key of the reads under way with every other.
+const KEYS_A_READ = 250;
 
 /**
  * Named texts under one prefix of AsyncStorage, written all or not at all. AsyncStorage's own
@@ -14,7 +16,10 @@ export async function openJournal(storage, prefix) {
     entries.length && storage.multiSet(entries.map(([name, text]) => [keyOf(name), text]));
 
   async function get(names) {
-    const texts = new Map(names.length ? await storage.multiGet(names.map(keyOf)) : []);
+    const found = [];
+    for (let i = 0; i < names.length; i += KEYS_A_READ)
+      found.push(...(await storage.multiGet(names.slice(i, i + KEYS_A_READ).map(keyOf))));
+    const texts = new Map(found);
     return names.map((name) => [name, texts.get(keyOf(name)) ?? '']);
   }
 
