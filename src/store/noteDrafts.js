@@ -8,8 +8,11 @@ export const allDrafts = (meta) => meta.all().filter(({ id }) => id.startsWith(P
 export const anyDraft = (meta) => allDrafts(meta)[0];
 export const draftOf = (meta, noteId) => meta.get(PREFIX + noteId);
 
-export const keepDraft = ({ records }, draft) =>
-  records.transact((tx) => tx.put('meta', { ...draft, id: PREFIX + draft.noteId }));
+/** Typing can outrun the disk, so a draft that `isOutdated` when its turn comes is passed over. */
+export const keepDraft = ({ records }, draft, isOutdated) =>
+  records.transact((tx) => {
+    if (!isOutdated?.()) tx.put('meta', { ...draft, id: PREFIX + draft.noteId });
+  });
 
 export const endDraft = (tx, noteId) => tx.purge('meta', PREFIX + noteId);
 

@@ -16,11 +16,16 @@ export function useKeptDraft({ noteId, opened, values, added, removedIds }, unsa
     [noteId, opened, values, added, removedIds],
   );
   const ended = useRef(false);
+  const latest = useRef(draft);
 
   useEffect(() => {
     if (ended.current) return;
+    latest.current = draft;
+    const stored = unsaved
+      ? keepDraft(workspace, draft, () => latest.current !== draft)
+      : discardDraft(workspace, draft);
     // The work is still on screen, and Save says so if the disk stays full.
-    (unsaved ? keepDraft : discardDraft)(workspace, draft).catch(() => {});
+    stored.catch(() => {});
   }, [workspace, draft, unsaved]);
 
   const allowLeaving = useLeaveGuard(unsaved, () => {
