@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cropIn } from '../../domain/grid/cells.js';
 import { setDates } from '../../domain/grid/quickEdits.js';
+import { isAutumnSown } from '../../domain/rotation/index.js';
 import { datesProblem, seasonForEntry } from '../../domain/seasons/index.js';
 import { useFormat } from '../../store/format.js';
 import { useRotationEdits } from '../../store/rotation/edits.js';
+import { usePreferences } from '../../store/rotation/farm.js';
 import { useToday } from '../../store/today.js';
 import { Button, DateField, Notice, Page, Sheet, confirmDiscard, useAction } from '../index.js';
 
@@ -13,6 +15,7 @@ export function DatesSheet({ row, season, onSaved, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const preferences = usePreferences();
   const { setCells, replacedBy } = useRotationEdits();
   const [sowingDate, setSowingDate] = useState(season.sowingDate);
   const [harvestDate, setHarvestDate] = useState(season.harvestDate);
@@ -47,7 +50,7 @@ export function DatesSheet({ row, season, onSaved, onClose }) {
         <DateField
           label={t('crops.sowingDate')}
           value={sowingDate}
-          startAt={season.crop.startsWith('winter-') ? `${year - 1}-09-15` : `${year}-04-01`}
+          startAt={isAutumnSown(season.crop, preferences) ? `${year - 1}-09-15` : `${year}-04-01`}
           error={errorOf('sown')}
           onChange={setSowingDate}
         />
