@@ -16,7 +16,7 @@ export const RECORD_KEYS = {
 const TOMBSTONE_KEYS = { photos: ['remoteKey'] };
 
 /** Held in Firestore as JSON text, since it refuses an array inside an array. */
-export const JSON_KEY = { fields: 'boundary', preferences: 'value' };
+const JSON_KEY = { fields: 'boundary', preferences: 'value' };
 
 export const SYNCED_COLLECTIONS = Object.keys(RECORD_KEYS);
 export const PULLED_COLLECTIONS = [...SYNCED_COLLECTIONS, 'imagery'];

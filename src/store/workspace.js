@@ -8,8 +8,8 @@ import { createSync } from './sync/index.js';
 export async function openWorkspace(services, user) {
   const records = await openRecordStore({ storage: services.storage, uid: user.uid });
   const files = userFiles(services.files, user.uid);
-  const photoUploads = createPhotoUploads({ services, user, records, files });
-  const sceneCache = createSceneCache({ services, user, records, files });
+  const photoUploads = createPhotoUploads({ services, records, files });
+  const sceneCache = createSceneCache({ services, records, files });
   const server = services.serverRecords(user.uid);
   const sync = createSync({ records, server, photoUploads, sceneCache });
 

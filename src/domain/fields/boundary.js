@@ -21,7 +21,7 @@ export function closeRing(points) {
 export const areaHaOf = (boundary) => area(boundary) / 10000;
 
 // Three points in a line enclose nothing, but they do not cross.
-export const crossesItself = (ring) => ring.length > 4 && ringsMeet([ring]);
+const crossesItself = (ring) => ring.length > 4 && ringsMeet([ring]);
 
 export const holds = (outline, points) =>
   points.every((point) =>

@@ -1,7 +1,7 @@
 // A field's scenes come newest first.
 import { MAX_USABLE_CLOUD_PCT, isUsableScene } from '@fieldturn/contract';
 import dayjs from 'dayjs';
-import { sumBy } from '../collect.js';
+import { sumOfAreas } from '../collect.js';
 import { areaHaOf } from './boundary.js';
 
 // A crop takes about this long to answer to fieldwork.
@@ -25,7 +25,7 @@ export function zonesOf(problemZones, problemAreaHa) {
     const geometry = { type: 'Polygon', coordinates };
     return { geometry, areaHa: areaHaOf(geometry) };
   });
-  const scale = problemAreaHa / sumBy(zones, (zone) => zone.areaHa);
+  const scale = problemAreaHa / sumOfAreas(zones);
   return zones
     .map((zone) => ({ ...zone, areaHa: zone.areaHa * scale }))
     .sort((a, b) => b.areaHa - a.areaHa);

@@ -8,8 +8,6 @@ import { metresBetween, metresToEdge } from './geometry.js';
 /** The problems that leave a boundary with no inside to measure. */
 export const TANGLED = ['crosses-itself', 'cuts-hole'];
 
-// Seven decimals are about a centimetre.
-
 export const startSketch = (boundary) => ({
   rings: boundary ? boundary.coordinates.map((ring) => closeRing(ring).slice(0, -1)) : [[]],
 });

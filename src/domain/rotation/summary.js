@@ -7,7 +7,7 @@ import { overShares } from './rules/shares.js';
 const areasByCrop = (cells) =>
   [...groupBy(cells, (cell) => cell.profile?.crop)]
     .filter(([crop]) => crop)
-    .map(([crop, group]) => ({ crop, areaHa: sumOfAreas(group), fieldCount: group.length }));
+    .map(([crop, group]) => ({ crop, areaHa: sumOfAreas(group) }));
 
 /** How one season divides the farm. Land last under a crop that stays in place is not arable. */
 export function seasonAreas({ fields, preferences }, histories, year) {
@@ -58,11 +58,10 @@ export function summariseSeason(farm, year) {
     unplannedHa: sumOfAreas(cells.filter((cell) => !cell.profile)),
     crops: [...new Set([...now.keys(), ...wanted, ...last.keys()])]
       .map((crop) => {
-        const { areaHa = 0, fieldCount = 0 } = now.get(crop) ?? {};
+        const areaHa = now.get(crop)?.areaHa ?? 0;
         return {
           crop,
           areaHa,
-          fieldCount,
           share: totalHa ? areaHa / totalHa : 0,
           targetHa: entryOf(targets, crop) ?? null,
           changeHa: last.size ? areaHa - (last.get(crop)?.areaHa ?? 0) : null,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button, CheckRow, Chip, ListRow, Row, SearchBox, Sheet } from '../../components/index.js';
 import { space } from '../../constants/theme.js';
-import { sumBy } from '../../domain/collect.js';
+import { sumOfAreas } from '../../domain/collect.js';
 import { searchBy } from '../../domain/text.js';
 import { useFormat } from '../../store/format.js';
 
@@ -14,7 +14,7 @@ export function FieldsSheet({ fields, ownCrops, isIncluded, onInclude, onClose }
   const [query, setQuery] = useState('');
   const found = searchBy(fields, query, (field) => field.name);
   const included = fields.filter(isIncluded);
-  const includedHa = sumBy(included, (field) => field.areaHa);
+  const includedHa = sumOfAreas(included);
 
   return (
     <Sheet

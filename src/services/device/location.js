@@ -1,17 +1,15 @@
 import * as Location from 'expo-location';
+import pTimeout from 'p-timeout';
 import { codedError } from '../../domain/codedError.js';
 
 // With no signal to help it, a receiver needs half a minute for its first fix.
 const FIX_TIMEOUT_MS = 40000;
 
-// The library has no timeout of its own.
 const nextFix = () =>
-  new Promise((resolve, reject) => {
-    const giveUp = (cause) => reject(codedError('no-fix', {}, cause));
-    const timer = setTimeout(giveUp, FIX_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
-      .then(({ coords }) => resolve(coords), giveUp)
-      .finally(() => clearTimeout(timer));
+  pTimeout(Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }), {
+    milliseconds: FIX_TIMEOUT_MS,
+  }).catch((cause) => {
+    throw codedError('no-fix', {}, cause);
   });
 
 export const location = {
@@ -25,7 +23,7 @@ export const location = {
   async position({ withinMetres = Infinity } = {}) {
     const { granted } = await Location.requestForegroundPermissionsAsync();
     if (!granted) throw codedError('location-denied');
-    const { longitude, latitude, accuracy } = await nextFix();
+    const { longitude, latitude, accuracy } = (await nextFix()).coords;
     // "Approximate" counts as granted, and is kilometres off.
     if (accuracy > withinMetres) throw codedError('rough-fix', { metres: Math.round(accuracy) });
     return [longitude, latitude];

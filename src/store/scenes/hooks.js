@@ -1,4 +1,3 @@
-import { sceneId } from '@fieldturn/contract';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useOnline, useRecords, useWorkspace } from '../context.js';
 import { usePolling } from '../usePolling.js';
@@ -40,7 +39,6 @@ export function useImagery(fieldId) {
     () =>
       (list?.scenes ?? []).map(({ localTilePath, tileKey, ...scene }) => ({
         ...scene,
-        id: sceneId(list.fieldId, scene.date),
         onDevice: Boolean(localTilePath),
       })),
     [list],

@@ -10,7 +10,7 @@ import { computeAll, serve } from './serve.js';
 export const GRID = { epsg: 32633, left: 600000, top: 5560000, size: 10, width: 64, height: 64 };
 
 /** A COG laid out as Earth Search's are: DEFLATE blocks of row differences. */
-export function writeCog({ grid, block, bits }, valueAt) {
+function writeCog({ grid, block, bits }, valueAt) {
   const blocks = [];
   for (let top = 0; top < grid.height; top += block)
     for (let left = 0; left < grid.width; left += block) {

@@ -1,6 +1,6 @@
 const createdAt = '2026-03-01T08:00:00.000Z';
 
-export const BOUNDARY = {
+const BOUNDARY = {
   type: 'Polygon',
   coordinates: [
     [

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../../collect.js';
+import { groupBy, sumOfAreas } from '../../collect.js';
 
 // GAEC 7, by arable area, largest band first.
 const BANDS = [
@@ -15,13 +15,13 @@ const kindOf = ({ like, species, crop }) => (like === 'spelt' ? like : (species 
  * is 'crops' (at least), 'largest' or 'twoLargest' (at most). None applies up to 10 ha.
  */
 export function diversificationOf(arable) {
-  const arableHa = sumBy(arable, (cell) => cell.areaHa);
+  const arableHa = sumOfAreas(arable);
   const band = BANDS.find(({ overHa }) => arableHa > overHa);
   if (!band) return [];
 
   const filled = arable.filter((cell) => cell.profile);
   const shares = [...groupBy(filled, (cell) => kindOf(cell.profile)).values()]
-    .map((cells) => sumBy(cells, (cell) => cell.areaHa) / arableHa)
+    .map((cells) => sumOfAreas(cells) / arableHa)
     .sort((a, b) => b - a);
   const [first = 0, second = 0] = shares;
   const atMost = (test, value) => ({

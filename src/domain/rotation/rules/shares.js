@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../../collect.js';
+import { groupBy, sumOfAreas } from '../../collect.js';
 import { profileOf } from './profile.js';
 import { SPECIES, cropsOf } from './species.js';
 
@@ -50,7 +50,7 @@ export function overShares(cropAreas, arableHa, preferences) {
       level: 'hint',
       rule: 'share',
       crops: members.map((entry) => entry.crop),
-      share: sumBy(members, (entry) => entry.areaHa) / arableHa,
+      share: sumOfAreas(members) / arableHa,
       ...rest,
     }))
     .filter(({ share, limit }) => share > limit + TOLERANCE);

@@ -1,4 +1,4 @@
-import { sumBy } from '../../collect.js';
+import { sumBy, sumOfAreas } from '../../collect.js';
 import { CROP_IDS } from '../../crops/index.js';
 import { findingsIfGrown } from '../check.js';
 import { carriedInto, historiesOf } from '../history.js';
@@ -33,7 +33,7 @@ function priorOf(crop) {
 
 /** The hectares that each crop lacks, where this field would bring it nearer to its target. */
 function shortfalls({ fields, preferences }, histories, fieldId, year) {
-  const areaOf = (isCounted) => sumBy(fields.filter(isCounted), (field) => field.areaHa);
+  const areaOf = (isCounted) => sumOfAreas(fields.filter(isCounted));
   const fieldHa = areaOf(({ id }) => id === fieldId);
   const lacking = Object.entries(preferences?.targets?.[year] ?? {}).map(([crop, targetHa]) => [
     crop,

@@ -4,7 +4,8 @@ import { useAction, useLeaveGuard } from '../../../components/index.js';
 import { cellsForEntry, startEntry } from '../../../domain/fields/cropEntry.js';
 import { fieldFormSchema } from '../../../domain/fields/schema.js';
 import { tidyText } from '../../../domain/text.js';
-import { useRecords, useWorkspace } from '../../../store/context.js';
+import { useWorkspace } from '../../../store/context.js';
+import { useFieldSeasons } from '../../../store/rotation/farm.js';
 import { saveCell } from '../../../store/seasons.js';
 import { useToday } from '../../../store/today.js';
 
@@ -16,7 +17,7 @@ import { useToday } from '../../../store/today.js';
 export function useFieldForm({ id, name = '' }, { saveField, onSaved, hasDrawing = false }) {
   const { records } = useWorkspace();
   const today = useToday();
-  const seasons = useRecords((state) => state.seasons.row(id));
+  const seasons = useFieldSeasons(id);
   const [initialValues] = useState(() => ({ name, ...startEntry(seasons, today) }));
 
   async function onSubmit(values) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText, FLOATING_CLEARANCE, SearchBox } from '../../../components/index.js';
 import { space } from '../../../constants/theme.js';
-import { sumBy } from '../../../domain/collect.js';
+import { sumOfAreas } from '../../../domain/collect.js';
 import { searchBy } from '../../../domain/text.js';
 import { useFormat } from '../../../store/format.js';
 import { useLatestScenes } from '../../../store/scenes/hooks.js';
@@ -18,7 +18,7 @@ export function FieldList({ fields, query, onSearch }) {
   const latestOf = useLatestScenes();
   const refresh = useSyncRefresh();
   const matches = useMemo(() => searchBy(fields, query, (field) => field.name), [fields, query]);
-  const area = format.area(sumBy(matches, (field) => field.areaHa));
+  const area = format.area(sumOfAreas(matches));
 
   return (
     <>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card } from '../../../components/index.js';
 import { daysBefore } from '../../../domain/fields/scenes.js';
-import { useRecords } from '../../../store/context.js';
+import { useFieldSeasons } from '../../../store/rotation/farm.js';
 import { useFormat } from '../../../store/format.js';
 import { useToday } from '../../../store/today.js';
 import { CurveChart } from './CurveChart.jsx';
@@ -16,7 +16,7 @@ export function SeasonCurve({ fieldId, scenes, date, onPick }) {
   const { t } = useTranslation();
   const format = useFormat();
   const to = useToday();
-  const seasons = useRecords((state) => state.seasons.row(fieldId));
+  const seasons = useFieldSeasons(fieldId);
   const from = daysBefore(to, DAYS_SHOWN);
   const isShown = (item) => item.date >= from && item.date <= to;
 

@@ -1,4 +1,4 @@
-import { sumBy } from '../../../collect.js';
+import { sumBy, sumOfAreas } from '../../../collect.js';
 import { sow } from './choices.js';
 import { Draft, FINAL_WEIGHT } from './draft.js';
 import { hasFewPlans, tryEveryPlan } from './everyPlan.js';
@@ -49,7 +49,7 @@ function reshuffle(draft) {
 function* anneal(draft, round, landHa) {
   const start = round ? LATER_START : FIRST_START;
   const { fields, ledger, seasonCount } = draft;
-  const meanHa = sumBy(fields, (field) => field.areaHa) / fields.length;
+  const meanHa = sumOfAreas(fields) / fields.length;
   draft.best = null;
   if (round) reshuffle(draft);
   for (let stage = 0; stage < STAGES.warm + STAGES.cold; stage++) {
