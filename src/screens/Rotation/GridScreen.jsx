@@ -78,6 +78,7 @@ export function GridScreen({ navigation }) {
         <Grid
           rows={rows}
           allRows={allRows}
+          view={view}
           layout={layout}
           selection={selection.byField}
           taps={taps}

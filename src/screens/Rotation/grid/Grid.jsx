@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { FLOATING_CLEARANCE } from '../../../components/index.js';
 import { colours } from '../../../constants/theme.js';
@@ -14,11 +14,16 @@ const ROWS_AT_FIRST = 9;
 const keyOf = (row) => row.field.id;
 
 // Rows are recycled, since mounting one's drawing takes longer than a frame on a slow phone.
-export function Grid({ rows, allRows, layout, selection, taps, onYear }) {
+export function Grid({ rows, allRows, view, layout, selection, taps, onYear }) {
   const { pin, yearsOnScreen, scrollerProps } = useSeasonScroll(layout);
   const { keyboardScrolling } = useServices();
   const [motion] = useState(createMotion);
   const { rowHeight } = layout;
+
+  const list = useRef(null);
+  useEffect(() => {
+    if (list.current.getState().scroll) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [view]);
 
   const renderItem = useCallback(
     ({ item }) => (
@@ -49,6 +54,7 @@ export function Grid({ rows, allRows, layout, selection, taps, onYear }) {
       <View style={{ width: layout.contentWidth }}>
         <GridHeader {...{ rows, allRows, layout, pin, onYear }} selecting={!!selection} />
         <LegendList
+          ref={list}
           data={rows}
           keyExtractor={keyOf}
           renderItem={renderItem}
