@@ -3,7 +3,6 @@ const PAST_COLUMNS = 3;
 const COLUMNS = 6;
 // Oilseed rape, the first of the winter crops, is sown from August.
 const FIRST_AUTUMN_DAY = '08-01';
-const LAST_SPRING_DAY = '05-31';
 
 export const yearOf = (date) => Number(date.slice(0, 4));
 
@@ -11,8 +10,6 @@ export const gridYears = (today) =>
   Array.from({ length: COLUMNS }, (_, i) => yearOf(today) - PAST_COLUMNS + i);
 
 export const seasonOfSowing = (date) => yearOf(date) + (date.slice(5) >= FIRST_AUTUMN_DAY ? 1 : 0);
-
-export const isSpringSowingOver = (today) => today.slice(5) > LAST_SPRING_DAY;
 
 export const isSownBy = (season, date) => Boolean(season?.sowingDate) && season.sowingDate <= date;
 

@@ -90,5 +90,6 @@ export default {
     'bad-target':
       'Jeden z uložených cílů není výměra. Zadejte ho znovu, nebo se vraťte k obvyklým výměrám.',
   },
-  late: 'Pro rok {{year}} chybí plodina na {{area}}. Nejprve zadejte, co už je zaseto, aby na to plán navázal.',
+  unrecorded:
+    'Pro rok {{year}} chybí plodina na {{area}}. Nejprve zadejte, co už je zaseto, aby na to plán navázal.',
 };

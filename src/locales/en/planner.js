@@ -73,5 +73,6 @@ export default {
   errors: {
     'bad-target': 'A saved target is not an area. Type it again, or go back to the usual areas.',
   },
-  late: 'No crop is entered for {{year}} on {{area}}. Enter what is already sown first, so that the plan follows on from it.',
+  unrecorded:
+    'No crop is entered for {{year}} on {{area}}. Enter what is already sown first, so that the plan follows on from it.',
 };

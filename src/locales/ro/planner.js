@@ -82,5 +82,6 @@ export default {
     'bad-target':
       'O țintă salvată nu este o suprafață. Introduceți-o din nou sau reveniți la suprafețele obișnuite.',
   },
-  late: 'Pentru {{year}} lipsește cultura pe {{area}}. Introduceți mai întâi ce este deja semănat, ca planul să continue de acolo.',
+  unrecorded:
+    'Pentru {{year}} lipsește cultura pe {{area}}. Introduceți mai întâi ce este deja semănat, ca planul să continue de acolo.',
 };

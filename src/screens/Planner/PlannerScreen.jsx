@@ -9,7 +9,6 @@ import {
   useLeaveGuard,
 } from '../../components/index.js';
 import { cellsToWrite, previewRows } from '../../domain/planning/preview.js';
-import { yearOf } from '../../domain/seasons/index.js';
 import { useFormat } from '../../store/format.js';
 import { useRotationEdits } from '../../store/rotation/edits.js';
 import { useFarm } from '../../store/rotation/farm.js';
@@ -56,6 +55,7 @@ export function PlannerScreen({ navigation }) {
     showToast(t('rotation.changed', { count }));
   });
 
+  const { unrecorded } = request;
   const isIdle = !!plan && !rows.length;
   return (
     <Screen
@@ -72,9 +72,12 @@ export function PlannerScreen({ navigation }) {
     >
       <PreviewList rows={rows} years={years} empty={plan?.empty}>
         <ScopeChips request={request} />
-        {request.lateHa > 0 && (
+        {!!unrecorded && (
           <Notice
-            text={t('planner.late', { year: yearOf(today), area: format.area(request.lateHa) })}
+            text={t('planner.unrecorded', {
+              year: unrecorded.year,
+              area: format.area(unrecorded.openHa),
+            })}
           />
         )}
         {error ? (

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { meanAreas, targetsFrom } from '../../domain/planning/areas.js';
 import { firstOffer } from '../../domain/planning/years.js';
 import { outlinePlan } from '../../domain/rotation/index.js';
-import { isPlanned, isSownBy, yearOf } from '../../domain/seasons/index.js';
+import { isPlanned, isSownBy } from '../../domain/seasons/index.js';
 import { useToday } from '../../store/today.js';
 
 /** What the user has `chosen`, and the planner's `options` that follow from it. */
@@ -31,10 +31,7 @@ export function usePlanRequest(farm) {
     () => ({ years, include, redo: redo ? plans : [] }),
     [years, include, redo, plans],
   );
-  const outline = useMemo(
-    () => outlinePlan(farm, { ...scope, thisYear: yearOf(today) }),
-    [farm, scope, today],
-  );
+  const outline = useMemo(() => outlinePlan(farm, { ...scope, today }), [farm, scope, today]);
   const targets = useMemo(() => targetsFrom(ownTargets, outline), [ownTargets, outline]);
   const hasSpare = outline.land.some((land) => meanAreas(targets, [land]).excessHa < 0);
   const options = useMemo(
@@ -50,7 +47,7 @@ export function usePlanRequest(farm) {
     outline,
     options,
     hasSpare,
-    lateHa: offer.lateHa,
+    unrecorded: offer.unrecorded,
     hasPlans: plans.length > 0,
     isEdited: ownTargets !== initial.ownTargets || include !== initial.include,
     targetsToSave: years

@@ -36,31 +36,31 @@ test('the seasons offered first can still be sown and have land left', () => {
     [2028, 2029],
   ];
   const wheatIsIn = ['wheat pea | wheat', 'pea wheat | rape', 'rape wheat'];
-  for (const [lines, date, offer] of [
-    [wheatIsIn, today, { years: all, lateHa: 0 }],
-    [wheatIsIn, '2027-06-01', { years: ahead, lateHa: 10 }],
-    [['wheat pea', 'pea wheat'], today, { years: ahead, lateHa: 20 }],
-    [['| pea', 'pasture', 'Pigs'], today, { years: ahead, lateHa: 0 }],
-    [['| pea rye oats'], today, { years: ahead, lateHa: 0 }],
-  ])
-    assert.deepEqual(firstOffer(farmOf(lines), date), offer, `${lines} on ${date}`);
+  for (const [lines, date, ...expected] of [
+    [wheatIsIn, today, all, undefined],
+    [wheatIsIn, '2027-06-01', ahead, undefined],
+    [wheatIsIn, '2027-11-10', ahead, 2028],
+    [['wheat pea', 'pea wheat'], today, ahead, 2027],
+    [['| pea', 'pasture', 'Pigs'], today, ahead, undefined],
+    [['| pea rye oats'], today, ahead, undefined],
+  ]) {
+    const { years, unrecorded } = firstOffer(farmOf(lines), date);
+    assert.deepEqual([years, unrecorded?.year], expected, `${lines} on ${date}`);
+  }
 });
 
-test("once this season's winter crops are entered, its empty land starts with spring crops", () => {
-  const addedTo = (lines) => {
-    const { targets, land } = outlinePlan(farmOf(lines), { years: [2027], thisYear: 2027 });
-    const grows = ([crop, areaHa]) => areaHa > (land[0].filled.get(crop) ?? 0);
-    return Object.entries(targets[2027])
-      .filter(grows)
-      .map(([crop]) => crop)
-      .sort();
+test('the starting targets add no crop that it is too late to sow', () => {
+  const addedTo = (lines, year, date) => {
+    const { targets, land } = outlinePlan(farmOf(lines), { years: [year], today: date });
+    const grows = (crop) => targets[year][crop] > (land[0].filled.get(crop) ?? 0);
+    return Object.keys(targets[year]).filter(grows).sort();
   };
-  assert.deepEqual(addedTo(['wheat pea | wheat', 'pea wheat | rape', 'rape wheat']), ['pea']);
-  assert.deepEqual(addedTo(['rye rape | wheat', 'rape wheat | rye', 'wheat rye']), [
-    'grain-maize',
-    'pea',
-    'spring-barley',
-  ]);
+  const withPea = ['wheat pea | wheat', 'pea wheat | rape', 'rape wheat'];
+  const allWinter = ['rye rape | wheat', 'rape wheat | rye', 'wheat rye'];
+  assert.deepEqual(addedTo(withPea, 2027, today), ['pea']);
+  assert.deepEqual(addedTo(allWinter, 2027, today), ['grain-maize', 'pea', 'spring-barley']);
+  assert.deepEqual(addedTo(withPea, 2028, '2027-08-10'), ['pea', 'winter-rape', 'winter-wheat']);
+  assert.deepEqual(addedTo(withPea, 2028, '2027-11-10'), ['pea', 'winter-wheat']);
 });
 
 test('saved targets replace the usual ones, against the land that their crops share', () => {

@@ -20,7 +20,9 @@ export function problemOf(farm, { targets, leaveSpare = false, ...options }) {
   const { preferences } = farm;
   const scope = scopeOf(farm, options);
   const { years, plots, land } = scope;
-  const usual = years.every((year) => targets?.[year]) ? null : usualTargets(scope, preferences);
+  const usual = years.every((year) => targets?.[year])
+    ? null
+    : usualTargets(scope, { preferences }).targets;
   const wanted = years.map((year) => wantedIn(targets?.[year] ?? usual[year], preferences));
   const crops = [...new Set(wanted.flatMap((areas) => [...areas.keys()]))].sort();
 

@@ -1,5 +1,7 @@
 import { groupBy, sumBy, sumOfAreas } from '../../collect.js';
-import { isAutumnSown, isRotated, profileOf } from '../rules/profile.js';
+import { yearOf } from '../../seasons/index.js';
+import { isRotated, profileOf } from '../rules/profile.js';
+import { isTooLateToSow } from '../rules/sowing.js';
 import { leftOutOf, scopeOf } from './scope.js';
 
 const RECENT_SEASONS = 4;
@@ -64,39 +66,47 @@ function soundMix(scope, preferences) {
   return mix;
 }
 
-/** Once most of a season's usual winter crops are entered, the rest of its land is for spring. */
-function afterAutumn(needs, { kept, mix }, preferences) {
-  const sownInSpring = (areas) =>
-    new Map([...areas].filter(([crop]) => !isAutumnSown(crop, preferences)));
-  const autumnHa = (areas) => totalOf(areas) - totalOf(sownInSpring(areas));
-  if (autumnHa(needs) > autumnHa(kept)) return needs;
-  return [needs, mix, STARTER_MIX].map(sownInSpring).find(totalOf);
-}
-
-/** Targets that share each year's land out as the farm's recent seasons did. They add up to it. */
-export function usualTargets(scope, preferences, thisYear) {
-  const mix = soundMix(scope, preferences);
-  return Object.fromEntries(
-    scope.land.map(({ year, openHa, filled }) => {
-      const kept = new Map([...filled].filter(([crop]) => profileOf(crop, preferences).species));
-      const wanted = scaled(mix, openHa + totalOf(kept));
-      const needs = new Map(
-        [...wanted].map(([crop, ha]) => [crop, Math.max(0, ha - (kept.get(crop) ?? 0))]),
-      );
-      const sowable = year === thisYear ? afterAutumn(needs, { kept, mix }, preferences) : needs;
-      const targets = scaled(sowable, openHa);
-      for (const [crop, ha] of kept) add(targets, crop, ha);
-      const largestFirst = [...targets].filter(([, ha]) => ha > 0).sort(([, a], [, b]) => b - a);
-      return [year, Object.fromEntries(largestFirst)];
-    }),
+/** Shares a season's open land out among the crops that fall short of their part in the mix. */
+function usualSeason({ year, openHa, filled }, mix, { preferences, today }) {
+  const kept = new Map([...filled].filter(([crop]) => profileOf(crop, preferences).species));
+  const wanted = scaled(mix, openHa + totalOf(kept));
+  const needs = scaled(
+    new Map([...wanted].map(([crop, ha]) => [crop, Math.max(0, ha - (kept.get(crop) ?? 0))])),
+    openHa,
   );
+
+  const isLate = ([crop]) => today && isTooLateToSow(profileOf(crop, preferences), year, today);
+  const lateHa = (areas) => totalOf(new Map([...areas].filter(isLate)));
+  const inTime = (areas) => new Map([...areas].filter((entry) => !isLate(entry)));
+  const isUnrecorded = lateHa(needs) > lateHa(kept);
+  // Until this year's winter crops are entered, its empty land cannot be taken for spring land.
+  const isUnknown = isUnrecorded && year === yearOf(today);
+  const sowable = isUnknown ? null : [needs, mix, STARTER_MIX].map(inTime).find(totalOf);
+
+  const targets = scaled(sowable ?? needs, openHa);
+  for (const [crop, ha] of kept) add(targets, crop, ha);
+  const largestFirst = [...targets].filter(([, ha]) => ha > 0).sort(([, a], [, b]) => b - a);
+  return { year, openHa, isUnrecorded, areas: Object.fromEntries(largestFirst) };
 }
 
-/** What a plan starts from: the usual `targets`, each year's `land`, and the fields `leftOut`. */
-export function outlinePlan(farm, { thisYear, ...options }) {
+/**
+ * `targets` that share each year's land out as the farm's recent seasons did. Given `today`, they
+ * pass over crops that it is too late to sow, and `unrecorded` is a season that lacks most of those.
+ */
+export function usualTargets(scope, { preferences, today }) {
+  const mix = soundMix(scope, preferences);
+  const seasons = scope.land.map((land) => usualSeason(land, mix, { preferences, today }));
+  return {
+    targets: Object.fromEntries(seasons.map(({ year, areas }) => [year, areas])),
+    unrecorded: seasons.find((season) => season.isUnrecorded),
+  };
+}
+
+/** What a plan starts from: the usual targets, each year's `land`, and the fields `leftOut`. */
+export function outlinePlan(farm, { today, ...options }) {
   const scope = scopeOf(farm, options);
   return {
-    targets: usualTargets(scope, farm.preferences, thisYear),
+    ...usualTargets(scope, { preferences: farm.preferences, today }),
     land: scope.land,
     leftOut: leftOutOf(scope.plots),
   };
