@@ -130,6 +130,7 @@ test('a farm with no history is planned, then one field is redone, in acres', as
   await applyPlan(page);
   const first = await grown(page);
   expect(first).toHaveLength(4);
+  expect(await recordsOf(page, 'preferences')).toEqual([]);
 
   await openTab(page, 'Account');
   await page.getByRole('button', { name: 'Hectares' }).click();

@@ -3,6 +3,8 @@ import { sumBy } from '../collect.js';
 import { excessOf } from '../rotation/planner/misses.js';
 import { entryOf } from '../rotation/rules/profile.js';
 
+const NEARLY_ALL = 0.9;
+
 const totalOf = (entries) => sumBy(entries, ([, areaHa]) => areaHa);
 
 /** The land that a year's targets share: what is open, and what their crops have already. */
@@ -21,6 +23,14 @@ export function targetsFrom(own, { targets: usual, land: lands }) {
       : areas,
   );
 }
+
+const wholeLand = ({ openHa, filled }) => openHa + totalOf([...filled]);
+
+/** The years whose `own` targets speak for the farm, as the plan covers nearly all of its land. */
+export const yearsWithFarmTargets = (own, lands, farmLands) =>
+  lands
+    .filter((land, i) => own[land.year] && wholeLand(land) >= NEARLY_ALL * wholeLand(farmLands[i]))
+    .map(({ year }) => year);
 
 /** The mean of some years: each crop's target, their total, the land, and the excess over it. */
 export function meanAreas(targets, lands) {

@@ -44,12 +44,9 @@ export function PlannerScreen({ navigation }) {
 
   const [apply] = useAction(async () => {
     hold(current);
-    const count = await setCells(cellsToWrite(plan), { preferences: request.targetsToSave }).catch(
-      (failure) => {
-        hold(null);
-        throw failure;
-      },
-    );
+    const saving = setCells(cellsToWrite(plan), { preferences: request.targetsToSave() });
+    saving.catch(() => hold(null));
+    const count = await saving;
     allowLeaving();
     navigation.goBack();
     showToast(t('rotation.changed', { count }));

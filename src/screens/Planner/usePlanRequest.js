@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { meanAreas, targetsFrom } from '../../domain/planning/areas.js';
+import { meanAreas, targetsFrom, yearsWithFarmTargets } from '../../domain/planning/areas.js';
 import { firstOffer } from '../../domain/planning/years.js';
 import { outlinePlan } from '../../domain/rotation/index.js';
 import { isPlanned, isSownBy } from '../../domain/seasons/index.js';
@@ -39,8 +39,17 @@ export function usePlanRequest(farm) {
     [scope, targets, leaveSpare, hasSpare],
   );
 
-  // The usual areas of a few fields are no targets for the whole farm.
-  const isWholeFarm = !Object.values(include).includes(false);
+  // The usual areas are never saved, so that they follow the farm as it grows.
+  function targetsToSave() {
+    const farmLands = outlinePlan(farm, { years }).land;
+    const reset = years.filter((year) => !ownTargets[year]);
+    return [...yearsWithFarmTargets(ownTargets, outline.land, farmLands), ...reset].map((year) => ({
+      kind: 'targets',
+      key: year,
+      value: ownTargets[year] ?? null,
+    }));
+  }
+
   return {
     chosen,
     choose: (changes) => setChosen((current) => ({ ...current, ...changes })),
@@ -50,8 +59,6 @@ export function usePlanRequest(farm) {
     unrecorded: offer.unrecorded,
     hasPlans: plans.length > 0,
     isEdited: ownTargets !== initial.ownTargets || include !== initial.include,
-    targetsToSave: years
-      .filter((year) => isWholeFarm || ownTargets[year])
-      .map((year) => ({ kind: 'targets', key: year, value: targets[year] })),
+    targetsToSave,
   };
 }
