@@ -105,6 +105,7 @@ test('typed and slid areas steer the plan, a miss is explained, and targets are 
 
   await area(page, 'Oilseed rape').fill('lots');
   await expect(page.getByRole('alert')).toHaveText('Type an area, such as 12.5');
+  await expect(button(page, 'Use this plan')).toBeDisabled();
   await area(page, 'Oilseed rape').fill('150,5');
   await button(page, 'Fit to land').click();
   await expect(page.getByText('All shared out')).toBeVisible();

@@ -62,7 +62,7 @@ export function PlannerScreen({ navigation }) {
           icon="checkmark-circle"
           label={working ? t('planner.working') : t('planner.use')}
           busy={working || !!held}
-          disabled={!plan?.seasons.length}
+          disabled={!plan?.seasons.length || request.hasWrongArea}
           onPress={apply}
         />
       }

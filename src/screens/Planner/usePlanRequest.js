@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { meanAreas, targetsFrom, yearsWithFarmTargets } from '../../domain/planning/areas.js';
 import { firstOffer } from '../../domain/planning/years.js';
 import { outlinePlan } from '../../domain/rotation/index.js';
@@ -39,6 +39,12 @@ export function usePlanRequest(farm) {
     [scope, targets, leaveSpare, hasSpare],
   );
 
+  const [wrongAreas, setWrongAreas] = useState(0);
+  const noteWrongArea = useCallback(() => {
+    setWrongAreas((count) => count + 1);
+    return () => setWrongAreas((count) => count - 1);
+  }, []);
+
   // The usual areas are never saved, so that they follow the farm as it grows.
   function targetsToSave() {
     const farmLands = outlinePlan(farm, { years }).land;
@@ -56,6 +62,8 @@ export function usePlanRequest(farm) {
     outline,
     options,
     hasSpare,
+    noteWrongArea,
+    hasWrongArea: wrongAreas > 0,
     unrecorded: offer.unrecorded,
     hasPlans: plans.length > 0,
     isEdited: ownTargets !== initial.ownTargets || include !== initial.include,

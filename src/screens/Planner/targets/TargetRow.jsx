@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, useWindowDimensions } from 'react-native';
 import { CropSwatch } from '../../../components/crops/index.js';
@@ -24,7 +24,7 @@ function typable(value, format) {
   );
 }
 
-export function TargetRow({ crop, targetHa, plannedHa, landHa, onChange }) {
+export function TargetRow({ crop, targetHa, plannedHa, landHa, onChange, whileWrong }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
@@ -37,6 +37,8 @@ export function TargetRow({ crop, targetHa, plannedHa, landHa, onChange }) {
     typed && Math.abs(typed.value - value) < SAME_WITHIN ? typed.text : typable(value, format);
   const isWrong = parseArea(text) === null;
   const label = `${format.crop(crop)}, ${format.areaUnitName}`;
+
+  useEffect(() => (isWrong ? whileWrong() : undefined), [isWrong, whileWrong]);
 
   function type(newText) {
     const area = parseArea(newText);

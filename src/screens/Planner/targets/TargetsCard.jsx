@@ -11,7 +11,8 @@ import { SeasonChoice } from './SeasonChoice.jsx';
 import { TargetRow } from './TargetRow.jsx';
 
 /** The area wanted for each crop, in every season alike or in one. `totals` are the plan's. */
-export function TargetsCard({ request: { chosen, choose, outline, options, hasSpare }, totals }) {
+export function TargetsCard({ request, totals }) {
+  const { chosen, choose, outline, options, hasSpare, noteWrongArea } = request;
   const { t } = useTranslation();
   const preferences = usePreferences();
   const [pickedYear, pickYear] = useState(null);
@@ -56,6 +57,7 @@ export function TargetsCard({ request: { chosen, choose, outline, options, hasSp
           targetHa={targetHa}
           plannedHa={planned.length ? plannedHa(crop) : null}
           landHa={areas.landHa}
+          whileWrong={noteWrongArea}
           onChange={(areaHa) => setArea(crop, areaHa)}
         />
       ))}
