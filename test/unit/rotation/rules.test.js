@@ -220,3 +220,9 @@ test('a ruled-out crop warns however it got into the cell', () => {
     ['warning ruled-out'],
   );
 });
+
+rule(
+  "the user's own break of one season warns",
+  { 'rape rape': 'warning break', 'rape wheat rape': '' },
+  { cropRules: { rape: { breakYears: 1 } } },
+);

@@ -12,13 +12,14 @@ const clash = (isWarning, rule, history, earlierYear, breakYears) => ({
 });
 
 function runClash(history, year, profile, run) {
-  const { breakYears, maxRun, stand, isCereal, hasOwnRun } = profile;
+  const { breakYears, maxRun, stand, isCereal, hasOwnBreak, hasOwnRun } = profile;
   const found = (isWarning, rule) =>
     Object.assign(clash(isWarning, rule, history, year - 1, Math.max(breakYears, 1)), { run });
 
   if (maxRun === null || run <= maxRun) return isCereal ? found(false, 'repeat') : null;
   if (stand === 'perennial' && !hasOwnRun) return breakYears ? found(false, 'old-stand') : null;
-  if (breakYears >= SHORTEST_BREAK_THAT_WARNS) return found(true, maxRun === 1 ? 'break' : 'run');
+  if (breakYears >= (hasOwnBreak ? 1 : SHORTEST_BREAK_THAT_WARNS))
+    return found(true, maxRun === 1 ? 'break' : 'run');
   if (isCereal || hasOwnRun) return found(true, 'run');
   return breakYears ? found(false, 'repeat') : null;
 }

@@ -8,6 +8,7 @@ const NO_RULES = {
   breakYears: 0,
   idealBreak: 0,
   maxRun: null,
+  hasOwnBreak: false,
   hasOwnRun: false,
   stand: null,
   stays: false,
@@ -56,6 +57,7 @@ export function profileOf(crop, preferences) {
     breakYears,
     idealBreak: breakYears === profile.breakYears ? profile.idealBreak : breakYears,
     maxRun,
+    hasOwnBreak: breakYears !== profile.breakYears,
     hasOwnRun: maxRun !== profile.maxRun,
   };
 }
