@@ -1,7 +1,7 @@
 // Each takes rows of `{ field, seasons }` and gives the cells that would change.
 import { historyOf, lastBefore } from '../rotation/history.js';
 import { continueSequence } from '../rotation/index.js';
-import { isPlanned, seasonForEntry } from '../seasons/index.js';
+import { isPlanned, isSownBy, seasonForEntry } from '../seasons/index.js';
 import { cropIn } from './cells.js';
 
 export const copySeason = (rows, { from, to, overwrite }) =>
@@ -12,11 +12,17 @@ export const copySeason = (rows, { from, to, overwrite }) =>
       : [];
   });
 
-export const replaceCrop = (rows, { crop, by, years }) =>
+/** A crop that was sown only changes its name, and so keeps its dates. */
+export const replaceCrop = (rows, { crop, by, years, today }) =>
   rows.flatMap(({ field, seasons }) =>
-    years
-      .filter((year) => crop !== by && cropIn(seasons, year) === crop)
-      .map((year) => ({ fieldId: field.id, year, crop: by })),
+    seasons
+      .filter((season) => crop !== by && season.crop === crop && years.includes(season.year))
+      .map((season) => {
+        const { year, sowingDate, harvestDate, isPlan } = season;
+        const wasSown = isSownBy(season, today) || !isPlanned(season, today);
+        const kept = wasSown && { sowingDate, harvestDate, isPlan };
+        return { fieldId: field.id, year, crop: by, ...kept };
+      }),
   );
 
 /** Leaves out land under a crop that stays in place, or under own text that has no rules. */

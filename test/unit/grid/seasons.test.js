@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { copySeason, rotatedRows, setDates } from '../../../src/domain/grid/quickEdits.js';
+import {
+  copySeason,
+  replaceCrop,
+  rotatedRows,
+  setDates,
+} from '../../../src/domain/grid/quickEdits.js';
 import { plainView, rowsInView } from '../../../src/domain/grid/view.js';
 import { datesProblem, isPlanned } from '../../../src/domain/seasons/index.js';
 
@@ -73,4 +78,23 @@ test('rows are searched without accents, and sorted with empty cells last', () =
   assert.deepEqual(shown({ sort: 'area' }), ['Bříza', 'Cedar', 'Alder']);
   assert.deepEqual(shown({ sort: 'crop' }), ['Cedar', 'Bříza', 'Alder']);
   assert.deepEqual(shown({ show: 'crop', crop: 'oats' }), ['Cedar']);
+});
+
+test('replacing a crop keeps the dates of what was sown, and not those of a plan', () => {
+  const seasons = [2026, 2027, 2028].map((year) => ({
+    year: year + 1,
+    crop: 'Skyfall',
+    sowingDate: `${year}-10-02`,
+    isPlan: true,
+  }));
+  const cells = replaceCrop([{ field: { id: 'f' }, seasons }], {
+    crop: 'Skyfall',
+    by: 'winter-wheat',
+    years: [2027, 2028, 2029],
+    today,
+  });
+  assert.deepEqual(
+    cells.map((cell) => cell.sowingDate),
+    ['2026-10-02', '2027-10-02', undefined],
+  );
 });
