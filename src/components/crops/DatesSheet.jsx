@@ -24,12 +24,11 @@ export function DatesSheet({ row, season, onSaved, onClose }) {
   const problem = datesProblem({ year, sowingDate, harvestDate });
   const errorOf = (kind) =>
     problem?.startsWith(kind) && t(`crops.dateProblems.${problem}`, { year });
+  const replaced = replacedBy(season);
   const displaced = cropIn(row.seasons, year);
 
   const [save, saving] = useAction(async () => {
-    await setCells(
-      setDates(season, { sowingDate, harvestDate }, { replaced: replacedBy(season), today }),
-    );
+    await setCells(setDates(season, { sowingDate, harvestDate }, { replaced, today }));
     onClose();
     onSaved(year);
   });
@@ -59,6 +58,8 @@ export function DatesSheet({ row, season, onSaved, onClose }) {
             tone="caution"
             text={[
               t('crops.movesOn', { year }),
+              replaced?.crop &&
+                t('crops.givesBack', { year: season.year, name: format.crop(replaced.crop) }),
               displaced &&
                 displaced !== season.crop &&
                 t('crops.displaces', { name: format.crop(displaced) }),

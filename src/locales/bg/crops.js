@@ -50,4 +50,5 @@ export default {
   behavesLike: 'Държи се като',
   stays: 'Остава на място',
   staysDetail: 'Като овощна градина или лозе',
+  givesBack: 'За {{year}} се връща предишната култура ({{name}}).',
 };

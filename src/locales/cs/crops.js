@@ -50,4 +50,5 @@ export default {
   behavesLike: 'Chová se jako',
   stays: 'Zůstává na místě',
   staysDetail: 'Jako sad nebo vinice',
+  givesBack: 'Do roku {{year}} se vrátí dřívější plodina ({{name}}).',
 };

@@ -50,4 +50,5 @@ export default {
   behavesLike: 'Behaves like',
   stays: 'Stays in place',
   staysDetail: 'Like an orchard or a vineyard',
+  givesBack: '{{year}} gets its earlier crop back ({{name}}).',
 };

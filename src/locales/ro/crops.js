@@ -51,4 +51,5 @@ export default {
   behavesLike: 'Se comportă ca',
   stays: 'Rămâne pe loc',
   staysDetail: 'Ca o livadă sau o vie',
+  givesBack: 'În {{year}} revine cultura anterioară ({{name}}).',
 };

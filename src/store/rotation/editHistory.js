@@ -65,9 +65,10 @@ export function createEditHistory(records) {
       }));
     });
 
-  /** What the cell held before its present crop was put there, if that was done here. */
-  const replacedBy = ({ fieldId, year, crop }) =>
-    store
+  /** What a cell held before its crop was picked here. One with dates is a record, not a pick. */
+  function replacedBy({ fieldId, year, crop, sowingDate, harvestDate }) {
+    if (sowingDate || harvestDate) return undefined;
+    return store
       .getState()
       .done.flat()
       .findLast(
@@ -77,6 +78,7 @@ export function createEditHistory(records) {
           after.crop === crop &&
           before.crop !== crop,
       )?.before;
+  }
 
   return { ...store, edit, undo: move('done', 'undone'), redo: move('undone', 'done'), replacedBy };
 }

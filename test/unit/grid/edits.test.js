@@ -90,3 +90,11 @@ test('undo leaves alone a cell changed elsewhere since, and one of a deleted fie
   await history.redo();
   assert.deepEqual(crops(), ['oats', 'pea', 'pea']);
 });
+
+test('a crop that was replaced is given back only until the new one has dates', async () => {
+  const { history } = await openFarm();
+  const cell = { fieldId: fieldIds[0], year: 2027 };
+  for (const crop of ['potato', 'rye']) await history.edit({ cells: [{ ...cell, crop }], today });
+  assert.equal(history.replacedBy({ ...cell, crop: 'rye' }).crop, 'potato');
+  assert.equal(history.replacedBy({ ...cell, crop: 'rye', harvestDate: '2027-08-02' }), undefined);
+});
