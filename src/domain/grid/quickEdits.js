@@ -1,6 +1,7 @@
 // Each takes rows of `{ field, seasons }` and gives the cells that would change.
-import { historyOf, lastBefore } from '../rotation/history.js';
+import { historyOf, lastBefore, youngStand } from '../rotation/history.js';
 import { continueSequence } from '../rotation/index.js';
+import { ruledOutOn } from '../rotation/rules/profile.js';
 import { isPlanned, isSownBy, seasonForEntry } from '../seasons/index.js';
 import { cropIn } from './cells.js';
 
@@ -25,20 +26,24 @@ export const replaceCrop = (rows, { crop, by, years, today }) =>
       }),
   );
 
-/** Leaves out land under a crop that stays in place, or under own text that has no rules. */
+/** Leaves out land under a crop that stays in place, a young stand, or own text with no rules. */
 export const rotatedRows = (rows, years, preferences) =>
   rows.filter(({ seasons }) => {
-    const last = lastBefore(historyOf(seasons, preferences), Math.max(...years) + 1);
+    const history = historyOf(seasons, preferences);
+    if (years.some((year) => !history.has(year) && youngStand(history, year))) return false;
+    const last = lastBefore(history, Math.max(...years) + 1);
     return !last || (last.species && !last.stays);
   });
 
 /** Fills the empty cells among `yearsOf(fieldId)`, each field carrying on from its own history. */
 export const applySequence = (rows, { crops, yearsOf, preferences }) =>
   rows.flatMap(({ field, seasons }, stagger) =>
-    continueSequence(seasons, crops, yearsOf(field.id), { preferences, stagger }).map((cell) => ({
-      ...cell,
-      fieldId: field.id,
-    })),
+    continueSequence(seasons, crops, yearsOf(field.id), { preferences, stagger })
+      .filter(({ crop }) => !ruledOutOn(field.id, preferences).includes(crop))
+      .map((cell) => ({
+        ...cell,
+        fieldId: field.id,
+      })),
   );
 
 /**

@@ -51,7 +51,8 @@ export default {
   sequences: 'Sledy plodin',
   sequence: 'Sled plodin',
   sequencesText: 'Sled vyplní prázdné buňky. Každé pole naváže na svou historii.',
-  sequencesSkip: 'Trvalé kultury a vlastní plodiny bez pravidel zůstanou beze změny.',
+  sequencesSkip:
+    'Trvalé kultury, mladé víceleté porosty a vlastní plodiny bez pravidel zůstanou beze změny.',
   sequenceHint: 'Dvě nebo více plodin v pořadí, jak jdou po sobě',
   newSequence: 'Nový sled',
   addCrop: 'Přidat plodinu',

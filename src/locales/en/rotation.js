@@ -43,7 +43,7 @@ export default {
   sequences: 'Crop sequences',
   sequence: 'Sequence',
   sequencesText: 'A sequence fills empty cells. Each field carries on from its own history.',
-  sequencesSkip: 'Permanent crops, and your own crops with no rules, are left alone.',
+  sequencesSkip: 'Permanent crops, young stands and your own crops with no rules are left alone.',
   sequenceHint: 'Two or more crops, in the order that they follow each other',
   newSequence: 'New sequence',
   addCrop: 'Add a crop',

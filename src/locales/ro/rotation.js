@@ -48,7 +48,8 @@ export default {
   sequence: 'Succesiune',
   sequencesText:
     'O succesiune completează celulele goale. Fiecare parcelă continuă de la propriul istoric.',
-  sequencesSkip: 'Culturile permanente și cele proprii fără reguli rămân neschimbate.',
+  sequencesSkip:
+    'Culturile permanente, cele perene tinere și cele proprii fără reguli rămân neschimbate.',
   sequenceHint: 'Două sau mai multe culturi, în ordinea în care se succedă',
   newSequence: 'Succesiune nouă',
   addCrop: 'Adaugă o cultură',

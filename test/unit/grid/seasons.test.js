@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  applySequence,
   copySeason,
   replaceCrop,
   rotatedRows,
@@ -62,9 +63,10 @@ test('copying a season replaces a filled cell only when asked, and never empties
   assert.deepEqual(copied(true), ['rye', 'oats']);
 });
 
-test('a sequence for the whole farm spares pasture and own text with no rules', () => {
+test('a sequence for the whole farm spares pasture, young stands and own text with no rules', () => {
   const farm = [
     row('Meadow', 1, { 2021: 'permanent-grass' }),
+    row('Ley', 1, { 2026: 'lucerne' }),
     row('Pigs', 1, { 2026: 'Pigs' }),
     ...rows,
   ];
@@ -97,4 +99,13 @@ test('replacing a crop keeps the dates of what was sown, and not those of a plan
     cells.map((cell) => cell.sowingDate),
     ['2026-10-02', '2027-10-02', undefined],
   );
+});
+
+test('a sequence leaves a cell empty rather than use a crop that is ruled out there', () => {
+  const cells = applySequence([rows[0]], {
+    crops: ['winter-rape', 'winter-wheat'],
+    yearsOf: () => [2028, 2029],
+    preferences: { ruledOut: { Alder: ['winter-rape'] } },
+  });
+  assert.deepEqual(cells, [{ fieldId: 'Alder', year: 2029, crop: 'winter-wheat' }]);
 });
