@@ -27,7 +27,7 @@ export function CropList({ header, describe, catalogueOnly, onPick, onRules }) {
     );
   }, [farmCrops, format, catalogueOnly]);
 
-  const { found, named, ownText } = searchCrops(crops, query, format.crop);
+  const { found, related = [], named, ownText } = searchCrops(crops, query, format.crop);
   const ownCrop = !catalogueOnly && ownText;
 
   function submit() {
@@ -46,7 +46,7 @@ export function CropList({ header, describe, catalogueOnly, onPick, onRules }) {
         style={styles.search}
       />
       <FlatList
-        data={found}
+        data={[...found, ...related]}
         keyExtractor={(crop) => `crop/${crop}`}
         initialNumToRender={header ? 4 : 10}
         keyboardShouldPersistTaps="handled"

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { CropList } from '../../components/crops/CropList.jsx';
 import { CropRulesSheet } from '../../components/crops/index.js';
 import { Notice, Screen } from '../../components/index.js';
+import { centredColumn } from '../../constants/theme.js';
 import { isCatalogueCrop } from '../../domain/crops/index.js';
 import { cropRule } from '../../domain/rotation/index.js';
 import { useFormat } from '../../store/format.js';
@@ -32,8 +34,12 @@ export function CropRulesScreen() {
   return (
     <Screen title={t('rotation.cropRules')}>
       <Notice strip text={t('rotation.rulesAreAdvice')} />
-      <CropList describe={describe} onPick={setOpenCrop} />
+      <View style={styles.column}>
+        <CropList describe={describe} onPick={setOpenCrop} />
+      </View>
       {!!openCrop && <CropRulesSheet crop={openCrop} onClose={() => setOpenCrop(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ column: { flex: 1, ...centredColumn } });

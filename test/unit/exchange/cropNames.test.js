@@ -5,6 +5,7 @@ import { LANGUAGES } from '@fieldturn/contract';
 import Papa from 'papaparse';
 import { CROP_IDS, cropName } from '../../../src/domain/crops/index.js';
 import { likelyCrops, matchCrop } from '../../../src/domain/crops/matchCrop.js';
+import { searchCrops } from '../../../src/domain/crops/searchCrops.js';
 import { foldText } from '../../../src/domain/text.js';
 import { needsSamples, samplePath } from '../../support/samples.js';
 
@@ -88,3 +89,8 @@ for (const [country, count] of Object.entries({ CZ: 193, RO: 128, BG: 54 }))
     );
     assert.equal(matched.length, count);
   });
+
+test('a search that finds no name offers the crops that it may mean, and the text itself', () => {
+  const { related, ownText } = searchCrops(['faba-bean', 'rye'], 'corn', String);
+  assert.deepEqual([related, ownText], [['grain-maize', 'silage-maize'], 'corn']);
+});
