@@ -9,6 +9,7 @@ import {
 } from '../support/browserTest.js';
 import { pickDate } from '../support/fields.js';
 import { expectCell, fromGridMenu, gridCell, setCell, typeCrop } from '../support/grid.js';
+import { fileOf, importFile } from '../support/importFile.js';
 import { tapMap } from '../support/map.js';
 
 /** The grid, offline, on a day of 2027 unless told otherwise. Its fields start with no history. */
@@ -193,6 +194,19 @@ test('each quick edit is one step to undo', async ({ page }) => {
   await button(page, 'Clear').click();
   await expectCell(page, 'Long Acre', 2027, 'empty');
   await expectCell(page, 'Mill Field', 2027, 'Rye, plan');
+});
+
+test('an import is one step to undo, and each step says what it changed', async ({ page }) => {
+  await openGrid(page);
+  await setCell(page, 'Long Acre', 2028, 'pea');
+  await importFile(page, fileOf('history.csv', 'Field,2025,2026\nMill Field,Oats,Rye\n'));
+  await expectCell(page, 'Mill Field', 2026, 'Rye, sown');
+
+  await button(page, 'Undo').click();
+  await expectCell(page, 'Mill Field', 2026, 'empty');
+  await expectCell(page, 'Long Acre', 2028, 'Pea, plan');
+  await button(page, 'Undo').click();
+  await expect(page.getByRole('status')).toHaveText('1 cell changed: Long Acre · 2028');
 });
 
 test('a saved sequence carries each field on from its own history', async ({ page }) => {

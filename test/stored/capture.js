@@ -7,7 +7,7 @@ import { generateFarm } from '../../dev/demo/generateFarm.js';
 import { fromRoot } from '../../dev/stack/paths.js';
 import { addFields, deleteField, updateField } from '../../src/store/fields.js';
 import { saveNote } from '../../src/store/notes.js';
-import { createEditHistory } from '../../src/store/rotation/editHistory.js';
+import { editHistoryOf } from '../../src/store/rotation/editHistory.js';
 import { acceptedChoice, ruledOutChoice } from '../../src/store/rotation/preferences.js';
 import { saveSettings } from '../../src/store/settings.js';
 import { sendMessage } from '../../src/store/support/messages.js';
@@ -24,7 +24,7 @@ const { user, services: firebase } = await signedInClient('sample@fieldturn.exam
 const services = { ...firebase, ...phoneServices({}) };
 const workspace = await openWorkspace(services, user);
 const { records, sync } = workspace;
-const { edit } = createEditHistory(records);
+const { edit } = editHistoryOf(records);
 const { fields } = generateFarm({ today, fieldCount: 2 });
 const [{ id: fieldId }, doomed] = fields;
 

@@ -1,15 +1,20 @@
 import { codedError } from '../../domain/codedError.js';
 import { addFields } from '../fields.js';
-import { readCell, saveCell } from '../seasons.js';
+import { editHistoryOf } from '../rotation/editHistory.js';
 
 /** The `cropAt` that `planImport` reads the account through. */
 export const cropLookup = (seasons) => (fieldId, year) =>
   seasons.row(fieldId).find((season) => season.year === year)?.crop;
 
 /** Stores all of an import's plan, or none of it if a sync has changed what its preview showed. */
-export const applyImport = ({ services, records, today }, { added, changes }) =>
-  records.transact((tx) => {
-    const newIds = new Map(added.map((entry) => [entry, services.newId()]));
+export function applyImport({ services, records, today }, { added, changes }) {
+  const newIds = new Map(added.map((entry) => [entry, services.newId()]));
+
+  function prepare(tx) {
+    const cropAt = cropLookup(tx.tables.seasons);
+    const isStale = ({ fieldId, year, before = null }) =>
+      fieldId && (!tx.tables.fields.get(fieldId) || (cropAt(fieldId, year) ?? null) !== before);
+    if (changes.some(isStale)) throw codedError('farm-changed');
     addFields(
       tx,
       added.map((entry) => ({
@@ -18,11 +23,12 @@ export const applyImport = ({ services, records, today }, { added, changes }) =>
         boundary: entry.boundary,
       })),
     );
-    for (const { entry, fieldId, year, crop, before = null } of changes) {
-      const isStale =
-        fieldId &&
-        (!tx.tables.fields.get(fieldId) || readCell(tx, { fieldId, year }).crop !== before);
-      if (isStale) throw codedError('farm-changed');
-      saveCell(tx, { fieldId: fieldId ?? newIds.get(entry), year, crop }, today);
-    }
-  });
+  }
+
+  const cells = changes.map(({ entry, fieldId, year, crop }) => ({
+    fieldId: fieldId ?? newIds.get(entry),
+    year,
+    crop,
+  }));
+  return editHistoryOf(records).edit({ prepare, cells, today });
+}

@@ -12,7 +12,10 @@ const PREFERENCE = {
   same: (a, b) => JSON.stringify(a.value) === JSON.stringify(b.value),
 };
 
-const fieldExists = (tx, { fieldId }) => !fieldId || tx.tables.fields.get(fieldId);
+function fieldExists(tx, { fieldId }) {
+  const field = fieldId && tx.stored('fields', fieldId);
+  return !fieldId || (field && !field.deletedAt);
+}
 
 function savePreference(tx, preference) {
   const before = readPreference(tx, preference);
@@ -32,14 +35,18 @@ function reverse(tx, step) {
 }
 
 /** Edits of the rotation, each one step to undo. The state holds the `done` and `undone` steps. */
-export function createEditHistory(records) {
+function createEditHistory(records) {
   const store = createStore(() => ({ done: [], undone: [] }));
   const inTurn = pLimit(1);
 
-  /** Saves cells (see `saveCell`) and preferences together. Gives how many cells changed. */
-  const edit = ({ cells = [], preferences = [], today }) =>
+  /**
+   * Saves cells (see `saveCell`) and preferences together, and gives how many cells changed.
+   * What `prepare(tx)` writes first is stored with them, but is not undone.
+   */
+  const edit = ({ cells = [], preferences = [], prepare, today }) =>
     inTurn(async () => {
       const step = await records.transact((tx) => {
+        prepare?.(tx);
         const saveAll = (kind, items, save) =>
           items
             .filter((item) => fieldExists(tx, item))
@@ -54,15 +61,17 @@ export function createEditHistory(records) {
       return step.filter((change) => change.kind === CELL).length;
     });
 
+  /** Gives the cells that changed. */
   const move = (from, to) => () =>
     inTurn(async () => {
       const step = store.getState()[from].at(-1);
-      if (!step) return;
+      if (!step) return [];
       const opposite = await records.transact((tx) => reverse(tx, step));
       store.setState((state) => ({
         [from]: state[from].slice(0, -1),
         [to]: [...state[to], opposite],
       }));
+      return opposite.filter((change) => change.kind === CELL).map((change) => change.after);
     });
 
   /** What a cell held before its crop was picked here. One with dates is a record, not a pick. */
@@ -81,4 +90,12 @@ export function createEditHistory(records) {
   }
 
   return { ...store, edit, undo: move('done', 'undone'), redo: move('undone', 'done'), replacedBy };
+}
+
+const histories = new WeakMap();
+
+/** The one history of a user's records. */
+export function editHistoryOf(records) {
+  if (!histories.has(records)) histories.set(records, createEditHistory(records));
+  return histories.get(records);
 }

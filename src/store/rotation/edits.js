@@ -1,22 +1,16 @@
 import { useStore } from 'zustand';
 import { useWorkspace } from '../context.js';
 import { useToday } from '../today.js';
-import { createEditHistory } from './editHistory.js';
+import { editHistoryOf } from './editHistory.js';
 
-const histories = new WeakMap();
-
-function useEditHistory() {
-  const { records } = useWorkspace();
-  if (!histories.has(records)) histories.set(records, createEditHistory(records));
-  return histories.get(records);
-}
+const useEditHistory = () => editHistoryOf(useWorkspace().records);
 
 /** Each call is one undo step. `setCells` gives how many cells changed. */
 export function useRotationEdits() {
   const { edit, replacedBy } = useEditHistory();
   const today = useToday();
   return {
-    setCells: (cells, { preferences } = {}) => edit({ cells, preferences, today }),
+    setCells: (cells, more) => edit({ ...more, cells, today }),
     setPreference: (preference) => edit({ preferences: [preference] }),
     replacedBy,
   };

@@ -6,7 +6,7 @@ import { saveFarm } from '../../../dev/demo/saveFarm.js';
 import { cropIn } from '../../../src/domain/grid/cells.js';
 import { deleteField } from '../../../src/store/fields.js';
 import { openRecordStore } from '../../../src/store/recordStore.js';
-import { createEditHistory } from '../../../src/store/rotation/editHistory.js';
+import { editHistoryOf } from '../../../src/store/rotation/editHistory.js';
 import { selectPreferences } from '../../../src/store/rotation/preferences.js';
 import { saveCell } from '../../../src/store/seasons.js';
 import { memoryStorage } from '../../support/memoryDevice.js';
@@ -18,7 +18,7 @@ const fieldIds = farm.fields.map((field) => field.id);
 async function openFarm() {
   const records = await openRecordStore({ storage: memoryStorage(), uid: 'u' });
   await saveFarm({ records }, farm, today);
-  return { records, history: createEditHistory(records) };
+  return { records, history: editHistoryOf(records) };
 }
 
 function contentOf(records) {

@@ -14,7 +14,7 @@ import { cellsToWrite, previewRows } from '../../../src/domain/planning/preview.
 import { firstOffer } from '../../../src/domain/planning/years.js';
 import { outlinePlan, planRotation } from '../../../src/domain/rotation/index.js';
 import { openRecordStore } from '../../../src/store/recordStore.js';
-import { createEditHistory } from '../../../src/store/rotation/editHistory.js';
+import { editHistoryOf } from '../../../src/store/rotation/editHistory.js';
 import { memoryStorage } from '../../support/memoryDevice.js';
 import { warningsOf } from '../../support/plans.js';
 import { anyCrop, farmOf } from './farms.js';
@@ -112,7 +112,7 @@ test('a plan that redoes others leaves no warning, and one undo restores the exa
   return fc.assert(
     fc.asyncProperty(fc.array(anyCell), anyCrop, async (redo, wanted) => {
       const records = await openRecordStore({ storage: memoryStorage(), uid: 'u' });
-      const history = createEditHistory(records);
+      const history = editHistoryOf(records);
       const farm = () => ({ fields: demo.fields, seasons: records.getState().seasons.all() });
       const crops = () =>
         new Set(farm().seasons.flatMap(({ id, crop }) => (crop ? id + crop : [])));

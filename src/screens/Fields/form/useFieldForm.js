@@ -4,9 +4,8 @@ import { useAction, useLeaveGuard } from '../../../components/index.js';
 import { cellsForEntry, startEntry } from '../../../domain/fields/cropEntry.js';
 import { fieldFormSchema } from '../../../domain/fields/schema.js';
 import { tidyText } from '../../../domain/text.js';
-import { useWorkspace } from '../../../store/context.js';
+import { useRotationEdits } from '../../../store/rotation/edits.js';
 import { useFieldSeasons } from '../../../store/rotation/farm.js';
-import { saveCell } from '../../../store/seasons.js';
 import { useToday } from '../../../store/today.js';
 
 /**
@@ -15,17 +14,17 @@ import { useToday } from '../../../store/today.js';
  * from another device meanwhile survives.
  */
 export function useFieldForm({ id, name = '' }, { saveField, onSaved, hasDrawing = false }) {
-  const { records } = useWorkspace();
+  const { setCells } = useRotationEdits();
   const today = useToday();
   const seasons = useFieldSeasons(id);
   const [initialValues] = useState(() => ({ name, ...startEntry(seasons, today) }));
 
   async function onSubmit(values) {
-    await records.transact((tx) => {
+    const cells = cellsForEntry(values, initialValues).map((cell) => ({ fieldId: id, ...cell }));
+    function prepare(tx) {
       if (values.name !== initialValues.name) saveField(tx, { id, name: tidyText(values.name) });
-      for (const cell of cellsForEntry(values, initialValues))
-        saveCell(tx, { fieldId: id, ...cell }, today);
-    });
+    }
+    await setCells(cells, { prepare });
     return true;
   }
 
