@@ -285,6 +285,10 @@ test('rows that scroll into view are whole and take taps once the list rests', a
   await expectCell(page, 'Wood End 3', 2024, 'Oats, sown');
   await expect(page.getByTestId('grid').locator('text', { hasText: 'Oats' })).toHaveCount(1);
 
+  await openTab(page, 'Account');
+  await openTab(page, 'Rotation');
+  await expect(gridCell(page, 'Wood End 3', 2024)).toBeInViewport();
+
   // Most fields still match, so only a return to the top can show the first.
   await page.getByLabel('Find a field').fill('e');
   await expect(gridCell(page, 'Barn Close', 2024)).toBeInViewport();

@@ -60,7 +60,7 @@ tour('planner', async ({ page, app }) => {
       window.fieldturn.session
         .getState()
         .workspace.records.transact((tx) => void tx.save('preferences', record)),
-    { id: preferenceId('targets', nextYear), value: { pea: -1 } },
+    { id: preferenceId('targets', nextYear), kind: 'targets', key: nextYear, value: { pea: -1 } },
   );
   await app.tap('rotation.planForMe');
   await app.tick('planner.redo');
@@ -74,4 +74,14 @@ tour('planner', async ({ page, app }) => {
   await app.tap('planner.usualAreas');
   await plan.evaluate((list) => (list.scrollTop = 0));
   await app.shoot('planner-working');
+});
+
+tour('planner with no history', async ({ page, app }) => {
+  await openSignedIn(page);
+  await setOffline(page, true);
+  await page.evaluate(() => window.fieldturn.addFarm({ fieldCount: 3, seasonCount: 0 }));
+  await app.tab('Rotation');
+  await app.tap('rotation.planForMe');
+  await expect(button(page, app.t('planner.use'))).toBeEnabled();
+  await app.shoot('planner-no-history');
 });

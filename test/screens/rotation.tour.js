@@ -1,4 +1,5 @@
 import { openSignedIn, setOffline } from '../support/browser.js';
+import { pickDate } from '../support/fields.js';
 import { gridCell } from '../support/grid.js';
 import { lengthenAName, tour } from './tour.js';
 
@@ -42,7 +43,9 @@ tour('rotation', async ({ page, app }) => {
   }
 
   await gridCell(page, 'Lime Kiln', year + 1).click();
-  await shootAnd('close', 'cell-empty');
+  await app.shoot('rotation-cell-empty');
+  await app.input('crops.search').fill('beans');
+  await shootAnd('close', 'cell-search');
   await page
     .getByLabel(new RegExp(`${year + 1}, .*, ${app.t('crops.speech.warning')}$`))
     .first()
@@ -90,4 +93,16 @@ tour('rotation', async ({ page, app }) => {
     .first()
     .click();
   await app.shoot('rotation-history');
+
+  const thisSeason = page.getByRole('button', { name: new RegExp(`^${year}`) });
+  await thisSeason.click();
+  await typeCrop('rye');
+  await thisSeason.click();
+  await app.tap('crops.dates');
+  await pickDate(page, app.t('crops.sowingDate'), `${year}-10-05`);
+  await shootAnd('save', 'dates-autumn');
+  await app.tap('common.close');
+  await app.tap('rotation.undo');
+  await app.tap('rotation.undo');
+  await app.shoot('rotation-undone');
 });

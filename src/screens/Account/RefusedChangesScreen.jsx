@@ -56,7 +56,7 @@ function ChangeCard({ change }) {
         {t(`account.refused.kinds.${change.collection}`)}
       </AppText>
       {!!name && (
-        <AppText kind="strong" numberOfLines={3}>
+        <AppText kind="strong" numberOfLines={6}>
           {name}
         </AppText>
       )}
