@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -19,6 +19,8 @@ import { GridActions } from './GridActions.jsx';
 import { GRID_SHEETS } from './gridSheets.js';
 import { SelectionBar } from './tools/SelectionBar.jsx';
 import { useSelection } from './tools/useSelection.js';
+
+const fieldIdOf = (row) => row.field.id;
 
 export function GridScreen({ navigation }) {
   const { t } = useTranslation();
@@ -47,11 +49,8 @@ export function GridScreen({ navigation }) {
     }),
     [selecting, toggle, navigation],
   );
-  const selectYear = (year) =>
-    toggle(
-      rows.map((row) => row.field.id),
-      [year],
-    );
+  const selectYear = useCallback((year) => toggle(rows.map(fieldIdOf), [year]), [toggle, rows]);
+  const summarise = useCallback((year) => openSheet({ name: 'summary', year }), []);
   const OpenSheet = GRID_SHEETS[sheet?.name];
 
   return (
@@ -82,7 +81,7 @@ export function GridScreen({ navigation }) {
           layout={layout}
           selection={selection.byField}
           taps={taps}
-          onYear={selecting ? selectYear : (year) => openSheet({ name: 'summary', year })}
+          onYear={selecting ? selectYear : summarise}
         />
       ) : (
         <EmptyState icon="search-outline" title={t('rotation.noMatch')}>

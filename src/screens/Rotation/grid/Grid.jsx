@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { FLOATING_CLEARANCE } from '../../../components/index.js';
 import { colours } from '../../../constants/theme.js';
@@ -14,7 +14,7 @@ const ROWS_AT_FIRST = 9;
 const keyOf = (row) => row.field.id;
 
 // Rows are recycled, since mounting one's drawing takes longer than a frame on a slow phone.
-export function Grid({ rows, allRows, view, layout, selection, taps, onYear }) {
+export const Grid = memo(function Grid({ rows, allRows, view, layout, selection, taps, onYear }) {
   const { pin, yearsOnScreen, scrollerProps } = useSeasonScroll(layout);
   const { keyboardScrolling } = useServices();
   const [motion] = useState(createMotion);
@@ -73,7 +73,7 @@ export function Grid({ rows, allRows, view, layout, selection, taps, onYear }) {
       </View>
     </Animated.ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flex: 1, backgroundColor: colours.white },
