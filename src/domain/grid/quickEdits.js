@@ -2,7 +2,7 @@
 import { historyOf, lastBefore, youngStand } from '../rotation/history.js';
 import { continueSequence } from '../rotation/index.js';
 import { ruledOutOn } from '../rotation/rules/profile.js';
-import { isPlanned, isSownBy, seasonForEntry } from '../seasons/index.js';
+import { awaitsSowing, isPlanned, seasonForEntry } from '../seasons/index.js';
 import { cropIn } from './cells.js';
 
 export const copySeason = (rows, { from, to, overwrite }) =>
@@ -20,8 +20,7 @@ export const replaceCrop = (rows, { crop, by, years, today }) =>
       .filter((season) => crop !== by && season.crop === crop && years.includes(season.year))
       .map((season) => {
         const { year, sowingDate, harvestDate, isPlan } = season;
-        const wasSown = isSownBy(season, today) || !isPlanned(season, today);
-        const kept = wasSown && { sowingDate, harvestDate, isPlan };
+        const kept = !awaitsSowing(season, today) && { sowingDate, harvestDate, isPlan };
         return { fieldId: field.id, year, crop: by, ...kept };
       }),
   );
@@ -40,10 +39,7 @@ export const applySequence = (rows, { crops, yearsOf, preferences }) =>
   rows.flatMap(({ field, seasons }, stagger) =>
     continueSequence(seasons, crops, yearsOf(field.id), { preferences, stagger })
       .filter(({ crop }) => !ruledOutOn(field.id, preferences).includes(crop))
-      .map((cell) => ({
-        ...cell,
-        fieldId: field.id,
-      })),
+      .map((cell) => ({ ...cell, fieldId: field.id })),
   );
 
 /**

@@ -26,10 +26,10 @@ export function targetsFrom(own, { targets: usual, land: lands }) {
 
 const wholeLand = ({ openHa, filled }) => openHa + totalOf([...filled]);
 
-/** The years whose `own` targets speak for the farm, as the plan covers nearly all of its land. */
-export const yearsWithFarmTargets = (own, lands, farmLands) =>
+/** The years in which a plan covers nearly all of the farm, so that its targets speak for it. */
+export const yearsCovered = (lands, farmLands) =>
   lands
-    .filter((land, i) => own[land.year] && wholeLand(land) >= NEARLY_ALL * wholeLand(farmLands[i]))
+    .filter((land, i) => wholeLand(land) >= NEARLY_ALL * wholeLand(farmLands[i]))
     .map(({ year }) => year);
 
 /** The mean of some years: each crop's target, their total, the land, and the excess over it. */

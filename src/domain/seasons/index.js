@@ -20,6 +20,9 @@ export function isPlanned(season, today) {
   return season.isPlan && !isSownBy(season, today);
 }
 
+/** A plan that is not yet in the ground, as next season's can be from autumn on. */
+export const awaitsSowing = (season, today) => isPlanned(season, today) && !isSownBy(season, today);
+
 /** Why these dates cannot belong to the season, or null. */
 export function datesProblem({ year, sowingDate, harvestDate }) {
   if (sowingDate && seasonOfSowing(sowingDate) > year) return 'sown-too-late';

@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
-import { meanAreas, targetsFrom, yearsWithFarmTargets } from '../../domain/planning/areas.js';
+import { meanAreas, targetsFrom, yearsCovered } from '../../domain/planning/areas.js';
 import { firstOffer } from '../../domain/planning/years.js';
 import { outlinePlan } from '../../domain/rotation/index.js';
-import { isPlanned, isSownBy } from '../../domain/seasons/index.js';
+import { awaitsSowing } from '../../domain/seasons/index.js';
 import { useToday } from '../../store/today.js';
 
 /** What the user has `chosen`, and the planner's `options` that follow from it. */
@@ -21,10 +21,7 @@ export function usePlanRequest(farm) {
 
   const plans = useMemo(
     () =>
-      farm.seasons.filter(
-        (season) =>
-          years.includes(season.year) && isPlanned(season, today) && !isSownBy(season, today),
-      ),
+      farm.seasons.filter((season) => years.includes(season.year) && awaitsSowing(season, today)),
     [farm, years, today],
   );
   const scope = useMemo(
@@ -47,13 +44,12 @@ export function usePlanRequest(farm) {
 
   // The usual areas are never saved, so that they follow the farm as it grows.
   function targetsToSave() {
-    const farmLands = outlinePlan(farm, { years }).land;
-    const reset = years.filter((year) => !ownTargets[year]);
-    return [...yearsWithFarmTargets(ownTargets, outline.land, farmLands), ...reset].map((year) => ({
-      kind: 'targets',
-      key: year,
-      value: ownTargets[year] ?? null,
-    }));
+    const edited = years.filter((year) => ownTargets[year] !== initial.ownTargets[year]);
+    if (!edited.length) return [];
+    const covered = yearsCovered(outline.land, outlinePlan(farm, { years }).land);
+    return edited
+      .filter((year) => covered.includes(year))
+      .map((year) => ({ kind: 'targets', key: year, value: ownTargets[year] }));
   }
 
   return {
