@@ -27,10 +27,11 @@ function savePreference(tx, preference) {
 
 /** Reverses a step and gives the step that would redo it. What changed since, elsewhere, stays. */
 function reverse(tx, step) {
-  return [...step].reverse().flatMap(({ kind, before, after }) => {
+  return [...step].reverse().flatMap((change) => {
+    const { kind, before, after } = change;
     if (!fieldExists(tx, after) || !kind.same(kind.read(tx, after), after)) return [];
     kind.write(tx, before);
-    return { kind, before: after, after: before };
+    return { ...change, before: after, after: before };
   });
 }
 
@@ -50,7 +51,7 @@ function createEditHistory(records) {
         const saveAll = (kind, items, save) =>
           items
             .filter((item) => fieldExists(tx, item))
-            .map((item) => ({ kind, ...save(tx, item, today) }));
+            .map((item) => ({ kind, isPick: !prepare, ...save(tx, item, today) }));
         return [
           ...saveAll(CELL, cells, saveCell),
           ...saveAll(PREFERENCE, preferences, savePreference),
@@ -74,10 +75,10 @@ function createEditHistory(records) {
       return opposite.filter((change) => change.kind === CELL).map((change) => change.after);
     });
 
-  /** What a cell held before its crop was picked here. One with dates is a record, not a pick. */
+  /** What a cell held before its crop was picked in the grid. A dated one is no mere pick. */
   function replacedBy({ fieldId, year, crop, sowingDate, harvestDate }) {
     if (sowingDate || harvestDate) return undefined;
-    return store
+    const entered = store
       .getState()
       .done.flat()
       .findLast(
@@ -86,7 +87,8 @@ function createEditHistory(records) {
           after.year === year &&
           after.crop === crop &&
           before.crop !== crop,
-      )?.before;
+      );
+    return entered?.isPick ? entered.before : undefined;
   }
 
   return { ...store, edit, undo: move('done', 'undone'), redo: move('undone', 'done'), replacedBy };

@@ -98,3 +98,10 @@ test('a crop that was replaced is given back only until the new one has dates', 
   assert.equal(history.replacedBy({ ...cell, crop: 'rye' }).crop, 'potato');
   assert.equal(history.replacedBy({ ...cell, crop: 'rye', harvestDate: '2027-08-02' }), undefined);
 });
+
+test('a crop from a form or a file gives nothing back', async () => {
+  const { history } = await openFarm();
+  const cell = { fieldId: fieldIds[0], year: 2027, crop: 'rye' };
+  await history.edit({ cells: [cell], prepare() {}, today });
+  assert.equal(history.replacedBy(cell), undefined);
+});
