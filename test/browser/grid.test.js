@@ -281,6 +281,9 @@ test('rows that scroll into view are whole and take taps once the list rests', a
   await openGrid(page, { fieldCount: 60, seasonCount: 4 });
   await gridCell(page, 'Barn Close', 2027).hover();
   await page.mouse.wheel(0, 5000);
+  await expect(gridCell(page, 'Wood End 3', 2027)).toBeInViewport();
+  // Playwright's own scrolling would leave this season under the pinned names.
+  await page.getByTestId('grid').evaluate((grid) => (grid.scrollLeft = 0));
   await setCell(page, 'Wood End 3', 2024, 'oats');
   await expectCell(page, 'Wood End 3', 2024, 'Oats, sown');
   await expect(page.getByTestId('grid').locator('text', { hasText: 'Oats' })).toHaveCount(1);
